@@ -1,0 +1,8 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+/* view-shot measures text baselines with an inline image, which Tailwind's reset makes a block. */
+body > div > img {
+  display: inline;
+}

@@ -1,0 +1,64 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  '@shopify',
+  '@gorhom',
+  '@kingstinct',
+  'victory-native',
+  'd3-',
+  'internmap',
+  'immer',
+  '@reduxjs',
+  'react-redux',
+];
+
+/** Layers that import no React Native code, so their tests need no phone preset. */
+const PURE_TEST_DIRECTORIES = ['rules', 'data', 'storage', 'store', 'theme'].map(
+  (layer) => `<rootDir>/src/${layer}/`,
+);
+
+const sharedConfig = {
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/jest/emptyModule.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@(test|dev)/(.*)$': '<rootDir>/$1/$2',
+  },
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+};
+
+function createPhoneProject(platform, otherPlatform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    testEnvironment: '<rootDir>/test/jest/PhoneEnvironment.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/mockNativeModules.ts'],
+    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [...PURE_TEST_DIRECTORIES, `\\.${otherPlatform}\\.test\\.`],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: PURE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
+    },
+    createPhoneProject('ios', 'android'),
+    createPhoneProject('android', 'ios'),
+  ],
+};
