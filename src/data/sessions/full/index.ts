@@ -1,0 +1,5 @@
+import type { WeekRecord } from '@/data/records';
+
+import week01 from './week-01.json';
+
+export const FULL_WEEK_RECORDS = [week01] as WeekRecord[];
