@@ -3,8 +3,8 @@ const expoConfig = require('eslint-config-expo/flat');
 
 /** A layer may import only from the layers listed after it. */
 const LAYERS = [
-  'test',
   'dev',
+  'test',
   'app',
   'src/screens',
   'src/components',

@@ -1,0 +1,71 @@
+import { BLOCKS } from '@/data/blocks';
+import type { Completion } from '@/types/completion';
+import { SESSIONS_PER_WEEK } from '@/types/plan';
+import type { Block } from '@/types/programme';
+
+export interface SessionPosition {
+  week: number;
+  dayIndex: number;
+}
+
+export interface BlockProgress {
+  block: Block;
+  completedCount: number;
+  totalCount: number;
+  percent: number;
+  isComplete: boolean;
+}
+
+/** The completions of one cycle, keyed by session index, so each counts once whatever its tier. */
+export type CycleProgress = ReadonlyMap<number, Completion>;
+
+/** The zero-based index of a session within the cycle, the same in both tiers. */
+export function getSessionIndex({ week, dayIndex }: SessionPosition): number {
+  return (week - 1) * SESSIONS_PER_WEEK + dayIndex - 1;
+}
+
+export function getCycleProgress(
+  completions: readonly Completion[],
+  cycleNumber: number,
+): CycleProgress {
+  return new Map(
+    completions
+      .filter((completion) => completion.cycleNumber === cycleNumber)
+      .map((completion) => [getSessionIndex(completion), completion]),
+  );
+}
+
+export function findCompletion(
+  progress: CycleProgress,
+  position: SessionPosition,
+): Completion | undefined {
+  return progress.get(getSessionIndex(position));
+}
+
+export function listCompletionsInWeeks(
+  progress: CycleProgress,
+  [firstWeek, lastWeek]: Block['weeks'],
+): Completion[] {
+  return [...progress.values()].filter(({ week }) => week >= firstWeek && week <= lastWeek);
+}
+
+export function isWeekComplete(progress: CycleProgress, week: number): boolean {
+  return listCompletionsInWeeks(progress, [week, week]).length === SESSIONS_PER_WEEK;
+}
+
+export function getBlockProgress(progress: CycleProgress, block: Block): BlockProgress {
+  const [firstWeek, lastWeek] = block.weeks;
+  const totalCount = (lastWeek - firstWeek + 1) * SESSIONS_PER_WEEK;
+  const completedCount = listCompletionsInWeeks(progress, block.weeks).length;
+  return {
+    block,
+    completedCount,
+    totalCount,
+    percent: Math.round((completedCount / totalCount) * 100),
+    isComplete: completedCount === totalCount,
+  };
+}
+
+export function listBlockProgress(progress: CycleProgress): BlockProgress[] {
+  return BLOCKS.map((block) => getBlockProgress(progress, block));
+}

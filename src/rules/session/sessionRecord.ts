@@ -1,0 +1,32 @@
+import type { WeightInput } from '@/types/sessionDraft';
+
+import { getNoteError } from '../textLimits';
+import { resolveWeightInput } from '../weights/weightInput';
+
+export const NOTE_FIELD_ID = 'note';
+
+/** What the athlete records about a session. `weightsKg` is keyed by exercise id. */
+export interface SessionRecord {
+  note: string;
+  weightsKg: Record<string, number>;
+}
+
+type SessionRecordResult =
+  | { ok: true; record: SessionRecord }
+  /** `invalidFieldId` is the first invalid field: an exercise id or `NOTE_FIELD_ID`. */
+  | { ok: false; invalidFieldId: string };
+
+/** Blank weights are valid, and are left out of the record. */
+export function parseSessionRecord(
+  weightInputs: Record<string, WeightInput>,
+  note: string,
+): SessionRecordResult {
+  const weightsKg: Record<string, number> = {};
+  for (const [exerciseId, input] of Object.entries(weightInputs)) {
+    const result = resolveWeightInput(input);
+    if (!result.ok) return { ok: false, invalidFieldId: exerciseId };
+    if (result.value !== null) weightsKg[exerciseId] = result.value;
+  }
+  if (getNoteError(note) !== null) return { ok: false, invalidFieldId: NOTE_FIELD_ID };
+  return { ok: true, record: { note, weightsKg } };
+}
