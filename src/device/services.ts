@@ -4,7 +4,7 @@ import type { KeyValueStore } from './storage/KeyValueStore';
 
 export interface Clock {
   getNow(): Date;
-  /** Calls `listener` when the time may have jumped. Returns the unsubscribe function. */
+  /** Calls `listener` when the app returns to the foreground. Returns the unsubscribe function. */
   subscribeToResume(listener: () => void): () => void;
 }
 
