@@ -1,0 +1,7 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { noticeSlice } from './slices/notice';
+import { storedSlice } from './slices/stored';
+import { todaySlice } from './slices/today';
+
+export const rootReducer = combineSlices(storedSlice, todaySlice, noticeSlice);

@@ -1,0 +1,37 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import { ValueTooLargeError } from '@/storage/errors';
+
+import { reduceCollections } from '../reduceCollections';
+import { noticeShown } from '../slices/notice';
+import { actionCommitted } from '../slices/stored';
+import type { SaveThunk } from '../types';
+
+function describeSaveError(error: unknown): string {
+  if (!(error instanceof ValueTooLargeError)) {
+    return 'Couldn’t save. Your device may be out of space. Free some up, then try again.';
+  }
+  const remedy =
+    error.itemName === 'sessionDrafts' ? 'Shorten the note' : 'Delete some of your oldest entries';
+  return `Couldn’t save: this is more than Sledline can store. ${remedy}, then try again.`;
+}
+
+/**
+ * The only way to change stored data. The action is reduced and written first, and the store
+ * changes afterwards, so no screen can show as saved something that is not.
+ */
+export function commitAction(action: UnknownAction): SaveThunk {
+  return (dispatch, _getState, { repository, storage }) =>
+    storage.runExclusive(async () => {
+      try {
+        const collections = await repository.updateCollections((current) =>
+          reduceCollections(current, action),
+        );
+        dispatch(actionCommitted({ action, collections }));
+        return true;
+      } catch (error) {
+        dispatch(noticeShown({ kind: 'saveFailure', message: describeSaveError(error) }));
+        return false;
+      }
+    });
+}

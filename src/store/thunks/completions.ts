@@ -1,0 +1,55 @@
+import { toLocalDate } from '@/rules/calendar';
+import type { SessionRecord } from '@/rules/session/sessionRecord';
+import type { Completion, WeightEntry } from '@/types/completion';
+import type { SessionTemplate } from '@/types/programme';
+
+import { completionEdited, sessionCompleted } from '../events';
+import { selectPlan } from '../selectors/stored';
+import type { SaveThunk } from '../types';
+import { commitAction } from './commitAction';
+
+function createWeightEntries(
+  completion: Completion,
+  record: SessionRecord,
+  createId: () => string,
+): WeightEntry[] {
+  return Object.entries(record.weightsKg).map(([exerciseId, weightKg]) => ({
+    id: createId(),
+    completionId: completion.id,
+    exerciseId,
+    weightKg,
+    date: completion.date,
+  }));
+}
+
+export function completeSession(template: SessionTemplate, record: SessionRecord): SaveThunk {
+  return (dispatch, getState, { clock, createId }) => {
+    const plan = selectPlan(getState());
+    const now = clock.getNow();
+    const completion: Completion = {
+      id: createId(),
+      cycleNumber: plan.cycleNumber,
+      sessionTemplateId: template.id,
+      completedAt: now.toISOString(),
+      note: record.note,
+      healthSampleId: null,
+      healthWritePending: plan.healthSync,
+      date: toLocalDate(now),
+      tier: template.tier,
+      week: template.week,
+      dayIndex: template.dayIndex,
+      durationMin: template.durationMin,
+    };
+    const weights = createWeightEntries(completion, record, createId);
+    return dispatch(commitAction(sessionCompleted({ completion, weights })));
+  };
+}
+
+export function editCompletion(completion: Completion, record: SessionRecord): SaveThunk {
+  return (dispatch, _getState, { createId }) => {
+    const weights = createWeightEntries(completion, record, createId);
+    return dispatch(
+      commitAction(completionEdited({ completionId: completion.id, note: record.note, weights })),
+    );
+  };
+}

@@ -1,0 +1,37 @@
+import { Mutex } from 'async-mutex';
+
+import type { KeyValueStore } from '@/device/storage/KeyValueStore';
+
+import { Emitter } from './Emitter';
+
+/** In-memory storage. Two stores built on the same `items` act as two launches or two tabs. */
+export class FakeKeyValueStore implements KeyValueStore {
+  readonly externalWrites = new Emitter();
+  isShared = false;
+  shouldFailRead: (key: string) => boolean = () => false;
+  shouldFailWrite: (key: string) => boolean = () => false;
+  private readonly mutex = new Mutex();
+
+  constructor(readonly items = new Map<string, string>()) {}
+
+  async getItem(key: string): Promise<string | null> {
+    if (this.shouldFailRead(key)) throw new Error(`getItem(${key}) failed.`);
+    return this.items.get(key) ?? null;
+  }
+
+  async setItem(key: string, value: string): Promise<void> {
+    if (this.shouldFailWrite(key)) throw new Error(`setItem(${key}) failed.`);
+    this.items.set(key, value);
+  }
+
+  async removeItem(key: string): Promise<void> {
+    if (this.shouldFailWrite(key)) throw new Error(`removeItem(${key}) failed.`);
+    this.items.delete(key);
+  }
+
+  runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(task);
+  }
+
+  subscribeToExternalWrites = this.externalWrites.subscribe;
+}
