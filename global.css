@@ -6,3 +6,11 @@
 body > div > img {
   display: inline;
 }
+
+html {
+  color-scheme: light dark;
+}
+
+body {
+  background-color: var(--page);
+}

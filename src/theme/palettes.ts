@@ -2,6 +2,8 @@ export interface Palette {
   page: string;
   card: string;
   field: string;
+  /** The raised part of a control on a `field` track. */
+  thumb: string;
   border: string;
   /** The outline of an unchecked control: at least 3:1 against `card`. */
   outline: string;
@@ -24,6 +26,7 @@ export const LIGHT_PALETTE: Palette = {
   page: '#f4f2ee',
   card: '#ffffff',
   field: '#ebe7df',
+  thumb: '#ffffff',
   border: '#ddd8ce',
   outline: '#979182',
   ink: '#26241f',
@@ -40,6 +43,7 @@ export const DARK_PALETTE: Palette = {
   page: '#161511',
   card: '#211f1a',
   field: '#2e2c25',
+  thumb: '#4a463c',
   border: '#3a372e',
   outline: '#7a7567',
   ink: '#f1eee6',

@@ -1,0 +1,18 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** Sets buttons side by side, and stacks them when their labels do not fit. */
+export function ButtonRow({ children }: Props): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {Children.map(
+        children,
+        (button) => button && <View className="min-w-[40%] max-w-full grow">{button}</View>,
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+// A browser moves the focused field above its own keyboard.
+export { Fragment as KeyboardProvider } from 'react';
