@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', lang: 'en-GB' },
+  web: { output: 'single', lang: 'en-GB', favicon: './assets/favicon.png' },
   plugins: [['expo-router', { sitemap: false }]],
 };
 
