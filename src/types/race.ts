@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { divisionSchema, tierSchema } from './plan';
 import { idSchema, localDateSchema, positiveIntegerSchema } from './primitives';
+import type { StationId } from './programme';
 
 export const STATION_COUNT = 8;
 
@@ -36,3 +37,14 @@ export type RaceResult = v.InferOutput<typeof raceResultSchema>;
 export type RaceFormat = RaceResult['format'];
 export type GoalTimes = v.InferOutput<typeof goalTimesSchema>;
 export type Stopwatch = v.InferOutput<typeof stopwatchSchema>;
+
+/** One of the 16 runs and stations. */
+export type SegmentId = `run_${number}` | StationId;
+
+/** One of the parts that add up to a finish time. */
+export type SplitId = SegmentId | 'transitions';
+
+export type TimeId = SplitId | 'total';
+
+/** The known times of a race, in seconds. */
+export type RaceTimes = Partial<Record<TimeId, number>>;
