@@ -6,6 +6,7 @@ import { reduceCollections } from '../reduceCollections';
 import { noticeShown } from '../slices/notice';
 import { actionCommitted } from '../slices/stored';
 import type { SaveThunk } from '../types';
+import { unlockAchievements } from '../unlockAchievements';
 
 function describeSaveError(error: unknown): string {
   if (!(error instanceof ValueTooLargeError)) {
@@ -21,11 +22,15 @@ function describeSaveError(error: unknown): string {
  * changes afterwards, so no screen can show as saved something that is not.
  */
 export function commitAction(action: UnknownAction): SaveThunk {
-  return (dispatch, _getState, { repository, storage }) =>
+  return (dispatch, _getState, { clock, repository, storage }) =>
     storage.runExclusive(async () => {
       try {
-        const collections = await repository.updateCollections((current) =>
-          reduceCollections(current, action),
+        const collections = await repository.updateCollections((previous) =>
+          unlockAchievements(reduceCollections(previous, action), {
+            action,
+            previous,
+            now: clock.getNow(),
+          }),
         );
         dispatch(actionCommitted({ action, collections }));
         return true;

@@ -1,0 +1,7 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { listPersonalBests } from '@/rules/weights/personalBests';
+
+import { selectLogEntries } from './log';
+
+export const selectPersonalBests = createSelector([selectLogEntries], listPersonalBests);
