@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
+import { useDeferredPrefetch } from '@/components/deferred/useDeferredPrefetch';
 import { useAppSelector } from '@/hooks/store';
 import { selectHasPlan, selectLoadStatus } from '@/store/selectors/stored';
 import { FONT_ASSETS } from '@/theme/fontAssets';
@@ -18,6 +19,7 @@ export function RootLayout(): ReactNode {
   const stackOptions = useStackOptions();
   const isReady = loadStatus !== 'loading' && (areFontsLoaded || fontError !== null);
 
+  useDeferredPrefetch(isReady);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);

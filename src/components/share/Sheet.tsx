@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+
+import { DoubleTapGuard } from './DoubleTapGuard';
+import type { SheetProps } from './SheetProps';
+import { StaticSheet } from './StaticSheet';
+import { deferredModule } from '../deferred/deferredModule';
+import { ErrorBoundary } from '../deferred/ErrorBoundary';
+import { useLazyResource } from '../deferred/useLazyResource';
+
+interface Props extends SheetProps {
+  /** The accessible name. */
+  label: string;
+}
+
+/** `Modal` traps focus, and reports Android's back button and the Escape key. */
+export function Sheet({ label, ...sheetProps }: Props): ReactNode {
+  const deferred = useLazyResource(deferredModule);
+  const fallback = <StaticSheet {...sheetProps} />;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={sheetProps.onClose}
+    >
+      <View
+        className="w-full max-w-[480px] flex-1 self-center"
+        onAccessibilityEscape={sheetProps.onClose}
+      >
+        {deferred.status === 'failed' && fallback}
+        {deferred.status === 'ready' && (
+          <ErrorBoundary fallback={fallback}>
+            <deferred.value.SlidingSheet {...sheetProps} />
+          </ErrorBoundary>
+        )}
+        <DoubleTapGuard />
+      </View>
+    </Modal>
+  );
+}
