@@ -3,6 +3,8 @@ import type { Completion } from '@/types/completion';
 import { SESSIONS_PER_WEEK } from '@/types/plan';
 import type { Block } from '@/types/programme';
 
+import type { CyclePosition } from './calendar';
+
 export interface SessionPosition {
   week: number;
   dayIndex: number;
@@ -68,4 +70,15 @@ export function getBlockProgress(progress: CycleProgress, block: Block): BlockPr
 
 export function listBlockProgress(progress: CycleProgress): BlockProgress[] {
   return BLOCKS.map((block) => getBlockProgress(progress, block));
+}
+
+export type BlockStatus = 'upcoming' | 'current' | 'finished';
+
+export function getBlockStatus(
+  { block, isComplete }: BlockProgress,
+  position: CyclePosition,
+): BlockStatus {
+  const [firstWeek, lastWeek] = block.weeks;
+  if (isComplete || position.status === 'ended' || position.week > lastWeek) return 'finished';
+  return position.status === 'active' && position.week >= firstWeek ? 'current' : 'upcoming';
 }

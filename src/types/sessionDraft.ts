@@ -14,8 +14,8 @@ const weightInputSchema = v.variant('kind', [
 ]);
 
 const countdownSchema = v.object({
-  /** The key in `checkedSets` of the set that started the countdown. */
-  setKey: v.string(),
+  /** The key in `checkedSets` to check when the timed work ends. */
+  setKey: v.nullable(v.string()),
   label: v.string(),
   startedAtMs: v.number(),
   workSec: v.number(),

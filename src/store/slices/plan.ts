@@ -5,7 +5,7 @@ import type { Plan } from '@/types/plan';
 
 import { cycleStarted } from '../events';
 
-export type PlanSettings = Omit<Plan, 'id' | 'cycleNumber' | 'startDate'>;
+export type PlanSettings = Omit<Plan, 'id' | 'cycleNumber'>;
 
 export const planSlice = createSlice({
   name: 'plan',
