@@ -16,6 +16,8 @@ export interface Palette {
   panel: string;
   /** Text on `panel` or on a block's solid colour. */
   white: string;
+  /** The empty part of an indicator on a block's solid colour. */
+  track: string;
   warning: string;
   danger: string;
 }
@@ -35,6 +37,7 @@ export const LIGHT_PALETTE: Palette = {
   inverse: '#ffffff',
   panel: '#26241f',
   white: '#ffffff',
+  track: '#ffffff40',
   warning: '#8a5a12',
   danger: '#b3342a',
 };
@@ -52,6 +55,7 @@ export const DARK_PALETTE: Palette = {
   inverse: '#161511',
   panel: '#33302a',
   white: '#ffffff',
+  track: '#ffffff40',
   warning: '#e3b261',
   danger: '#f2907f',
 };

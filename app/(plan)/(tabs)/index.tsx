@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/error/NotFoundScreen';
+export { TodayScreen as default } from '@/screens/today/TodayScreen';

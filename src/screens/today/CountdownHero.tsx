@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { getBlockForWeek } from '@/data/blocks';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useBlockColours } from '@/hooks/useColours';
+import { countDays } from '@/rules/calendar';
+import { formatDate } from '@/rules/dateFormats';
+import { formatQuantity } from '@/rules/labels';
+import { describeStartDate } from '@/rules/planChoices';
+import { selectToday } from '@/store/selectors/progress';
+import { selectPlan } from '@/store/selectors/stored';
+import { settingsChanged } from '@/store/slices/plan';
+import { commitAction } from '@/store/thunks/commitAction';
+
+import { Hero } from './Hero';
+
+export function CountdownHero(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { startDate } = useAppSelector(selectPlan);
+  const today = useAppSelector(selectToday);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const block = getBlockForWeek(1);
+  const { solid } = useBlockColours(block);
+
+  return (
+    <>
+      <Hero
+        eyebrow={`${block.name} starts in`}
+        title={formatQuantity(countDays(today, startDate), 'day')}
+        message={`Week 1 opens on ${formatDate(startDate, 'long')}.`}
+        colour={solid}
+      />
+      <Button
+        label="Begin today instead"
+        variant="secondary"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Begin today?"
+          message={`Week 1 opens now. ${describeStartDate(today, today)}`}
+          confirmLabel="Begin today"
+          onConfirm={() => dispatch(commitAction(settingsChanged({ startDate: today })))}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
