@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/error/NotFoundScreen';
+export { ProgrammeScreen as default } from '@/screens/programme/ProgrammeScreen';
