@@ -40,7 +40,7 @@ export function WeightField({ movement, units, value, onChange, children, ref }:
       <View className="flex-row flex-wrap gap-2">
         <View
           className={clsx(
-            'max-w-full grow basis-[12rem] flex-row items-center rounded-xl border bg-field',
+            'max-w-full grow basis-[12.5rem] flex-row items-center rounded-xl border bg-field',
             result.ok ? 'border-field' : 'border-danger',
           )}
         >
@@ -62,10 +62,10 @@ export function WeightField({ movement, units, value, onChange, children, ref }:
             placeholderTextColor={palette.quiet}
             value={getWeightInputText(value, units)}
             onChangeText={(text) => onChange({ kind: 'typed', text, units })}
-            className="min-h-11 w-11 grow rounded-lg p-0 font-mono text-[1.25rem] text-ink"
-            style={{ textAlign: 'center' }}
+            className="min-h-11 w-[4.5rem] min-w-11 shrink grow rounded-lg p-0 font-mono text-[1.25rem] text-ink"
+            style={{ textAlign: 'right' }}
           />
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" className="grow pl-1.5">
             {units}
           </Text>
           <IconButton

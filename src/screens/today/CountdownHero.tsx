@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { getBlockForWeek } from '@/data/blocks';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useBlockColours } from '@/hooks/useColours';
@@ -31,12 +32,17 @@ export function CountdownHero(): ReactNode {
         title={formatQuantity(countDays(today, startDate), 'day')}
         message={`Week 1 opens on ${formatDate(startDate, 'long')}.`}
         colour={solid}
-      />
-      <Button
-        label="Begin today instead"
-        variant="secondary"
-        onPress={() => setIsConfirming(true)}
-      />
+      >
+        <Touchable
+          label="Begin today instead"
+          onPress={() => setIsConfirming(true)}
+          className="w-full items-center justify-center rounded-xl border border-white/50 px-3"
+        >
+          <Text variant="bodyStrong" tone="white">
+            Begin today instead
+          </Text>
+        </Touchable>
+      </Hero>
       {isConfirming && (
         <ConfirmDialog
           title="Begin today?"

@@ -46,7 +46,7 @@ export function WeightEditor({ step, enteredWeight }: Props): ReactNode {
             text={isSuggestionUsed ? suggestion : `Use ${suggestion}`}
             label={`Use ${suggestion} for ${movement.name}`}
             icon={isSuggestionUsed ? 'check' : undefined}
-            className="min-w-[6.5rem] grow"
+            className="min-w-[6.5rem]"
             onPress={() => changeWeight(createWeightInput(suggestionKg))}
           />
         )}
