@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Animated, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
-import { useEasedValue } from '@/hooks/useEasedValue';
 import type { Badge } from '@/rules/achievements/badges';
 
+import { PopIn } from '../PopIn';
 import { Text } from '../Text';
 import { Medallion } from './Medallion';
 
@@ -13,8 +13,6 @@ interface Props {
 
 /** Announces a badge that has just been unlocked. */
 export function UnlockRow({ badge }: Props): ReactNode {
-  const scale = useEasedValue(1, 0);
-
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`Badge unlocked: ${badge.name}`);
   }, [badge]);
@@ -22,9 +20,9 @@ export function UnlockRow({ badge }: Props): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
       <View className="w-[58px] items-center">
-        <Animated.View style={{ transform: [{ scale }] }}>
+        <PopIn>
           <Medallion badge={badge} isUnlocked size={42} />
-        </Animated.View>
+        </PopIn>
       </View>
       <View className="flex-1">
         <Text variant="label" tone="quiet">

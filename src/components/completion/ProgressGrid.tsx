@@ -22,7 +22,7 @@ export function ProgressGrid({ progress, scale }: Props): ReactNode {
           {DAY_INDICES.map((dayIndex) => (
             <View
               key={dayIndex}
-              className={findCompletion(progress, { week, dayIndex }) ? 'bg-white' : 'bg-white/20'}
+              className={findCompletion(progress, { week, dayIndex }) ? 'bg-white' : 'bg-track'}
               style={cellStyle}
             />
           ))}

@@ -7,7 +7,7 @@ import { selectProgressAtCompletion } from '@/store/selectors/achievements';
 import type { Completion } from '@/types/completion';
 import { SESSIONS_PER_CYCLE } from '@/types/plan';
 
-import { SESSION_CARD_SIZE, SessionCard } from './SessionCard';
+import { COMPLETION_CARD_SIZE, CompletionCard } from './CompletionCard';
 import { ShareSheet } from '../share/ShareSheet';
 
 interface Props extends Pick<ComponentProps<typeof ShareSheet>, 'onClose' | 'onDone' | 'children'> {
@@ -28,9 +28,9 @@ export function SessionShareSheet({ completion, ...sheetProps }: Props): ReactNo
       title="Session complete"
       cardLabel={cardLabel}
       fileName={`sledline-week-${completion.week}-session-${completion.dayIndex}`}
-      size={SESSION_CARD_SIZE}
+      size={COMPLETION_CARD_SIZE}
       renderCard={(scale) => (
-        <SessionCard completion={completion} progress={progress} scale={scale} />
+        <CompletionCard completion={completion} progress={progress} scale={scale} />
       )}
       {...sheetProps}
     />

@@ -13,7 +13,7 @@ import { CardText } from '../share/CardText';
 import { StationGlyph } from '../StationGlyph';
 import { ProgressGrid } from './ProgressGrid';
 
-export const SESSION_CARD_SIZE = { width: 1080, height: 1350 };
+export const COMPLETION_CARD_SIZE = { width: 1080, height: 1350 };
 
 interface Props {
   completion: Completion;
@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** The shared picture. The note is private, and is never drawn. */
-export function SessionCard({ completion, progress, scale }: Props): ReactNode {
+export function CompletionCard({ completion, progress, scale }: Props): ReactNode {
   const { colour } = getBlockForWeek(completion.week);
   return (
     <View
