@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/error/NotFoundScreen';
+export { LogScreen as default } from '@/screens/log/LogScreen';

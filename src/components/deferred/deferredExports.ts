@@ -2,4 +2,5 @@
 // chunks share into the first-load bundle. Reach it only through `deferredModule`.
 export { prepareCapture, shareView } from '@/device/sharing/shareView';
 
+export { loadWeightLine } from '../chart/loadWeightLine';
 export { SlidingSheet } from '../share/SlidingSheet';

@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { buildLogEntries, getLatestWeights } from '@/rules/logEntries';
+import { describeTrainingTotals } from '@/rules/log/entryText';
+import { buildLogEntries, getLatestWeights, type LogEntry } from '@/rules/logEntries';
 
+import type { RootState } from '../types';
 import { selectCompletions, selectWeightEntries } from './stored';
 
 export const selectLogEntries = createSelector(
@@ -9,4 +11,10 @@ export const selectLogEntries = createSelector(
   buildLogEntries,
 );
 
+export function selectLogEntry(state: RootState, completionId: string): LogEntry | undefined {
+  return selectLogEntries(state).find(({ completion }) => completion.id === completionId);
+}
+
 export const selectLatestWeights = createSelector([selectLogEntries], getLatestWeights);
+
+export const selectTrainingTotalsText = createSelector([selectCompletions], describeTrainingTotals);

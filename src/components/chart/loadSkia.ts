@@ -1,0 +1,2 @@
+/** Skia is linked into the phone app. */
+export async function loadSkia(): Promise<void> {}

@@ -1,0 +1,5 @@
+/** Metro bundles a `.wasm` file as an asset. */
+declare module '*.wasm' {
+  const asset: number | string;
+  export default asset;
+}

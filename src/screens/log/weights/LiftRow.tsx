@@ -1,0 +1,50 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { LiftGlyph } from '@/components/LiftGlyph';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { getExerciseName } from '@/rules/log/entryText';
+import { formatWeight } from '@/rules/weights/units';
+import { describeGain, formatGain, type LiftHistory } from '@/rules/weights/weightHistory';
+import type { Units } from '@/types/plan';
+
+interface Props {
+  lift: LiftHistory;
+  units: Units;
+  isFirst: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function LiftRow({ lift, units, isFirst, isSelected, onPress }: Props): ReactNode {
+  const name = getExerciseName(lift.exerciseId);
+  const weight = formatWeight(lift.latest.weightKg, units);
+  return (
+    <Touchable
+      role="radio"
+      label={`${name}, ${weight}. ${describeGain(lift, units)}`}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={clsx('flex-row items-center gap-2.5 py-3.5', !isFirst && 'border-t border-border')}
+    >
+      <LiftGlyph exerciseId={lift.exerciseId} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <Text variant="bodyStrong" className="shrink grow basis-[4.5rem]">
+          {name}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {formatGain(lift, units)}
+        </Text>
+        <Text variant="figure">{weight}</Text>
+      </View>
+      <Icon
+        name={isSelected ? 'check' : 'chevron-right'}
+        size={18}
+        tone={isSelected ? 'ink' : 'quiet'}
+      />
+    </Touchable>
+  );
+}
