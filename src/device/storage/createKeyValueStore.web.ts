@@ -1,16 +1,34 @@
-import { asyncStorageItems } from './asyncStorageItems';
-import type { KeyValueStore } from './KeyValueStore';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const LOCK_NAME = 'sledline/storage';
+import { type KeyValueStore, StorageFullError } from './KeyValueStore';
+import { MARKER_KEY, TabMutex } from './TabMutex.web';
+
+function isQuotaError(error: unknown): boolean {
+  return error instanceof DOMException && error.name === 'QuotaExceededError';
+}
 
 export function createKeyValueStore(): KeyValueStore {
+  const mutex = new TabMutex();
   return {
-    ...asyncStorageItems,
+    getItem: (key) => AsyncStorage.getItem(key),
+    async setItem(key, value) {
+      await AsyncStorage.setItem(key, value).catch((error: unknown) => {
+        throw isQuotaError(error) ? new StorageFullError(key) : error;
+      });
+      mutex.recordWrite();
+    },
+    async removeItem(key) {
+      await AsyncStorage.removeItem(key);
+      mutex.recordWrite();
+    },
     isShared: true,
-    runExclusive: (task) => navigator.locks.request(LOCK_NAME, task),
-    subscribeToExternalWrites: (listener) => {
-      window.addEventListener('storage', listener);
-      return () => window.removeEventListener('storage', listener);
+    runExclusive: (task) => mutex.runExclusive(task),
+    subscribeToExternalWrites(listener) {
+      function handleStorageEvent({ key }: StorageEvent): void {
+        if (key !== MARKER_KEY) listener();
+      }
+      window.addEventListener('storage', handleStorageEvent);
+      return () => window.removeEventListener('storage', handleStorageEvent);
     },
   };
 }
