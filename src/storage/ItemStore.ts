@@ -6,9 +6,9 @@ import { type Collections, collectionsSchema, EMPTY_COLLECTIONS } from '@/types/
 import { decodeEnvelope, type DecodeResult, encodeEnvelope } from './envelope';
 import { type ReadFailure, UnreadableDataError } from './errors';
 import { type Journal, journalSchema } from './journal';
-import { COLLECTION_NAMES, getStorageKey, type StoredItemName } from './keys';
+import { getStorageKey, ITEM_NAMES, type StoredItemName } from './keys';
 
-export interface StoredItems extends Collections {
+interface StoredItems extends Collections {
   journal: Journal;
 }
 
@@ -19,7 +19,6 @@ export interface EncodedItem {
   text: string | null;
 }
 
-const ITEM_NAMES: readonly StoredItemName[] = [...COLLECTION_NAMES, 'journal'];
 const EMPTY_ITEMS: StoredItems = { ...EMPTY_COLLECTIONS, journal: [] };
 const ITEM_SCHEMAS: Record<StoredItemName, v.GenericSchema> = {
   ...collectionsSchema.entries,
@@ -27,8 +26,9 @@ const ITEM_SCHEMAS: Record<StoredItemName, v.GenericSchema> = {
 };
 
 export function encodeItem(name: StoredItemName, data: unknown): EncodedItem {
-  const isEmpty = Array.isArray(data) ? data.length === 0 : data === EMPTY_ITEMS[name];
-  return { name, data, text: isEmpty ? null : encodeEnvelope(name, data) };
+  const text = encodeEnvelope(name, data);
+  const isEmpty = text === encodeEnvelope(name, EMPTY_ITEMS[name]);
+  return { name, data, text: isEmpty ? null : text };
 }
 
 /** Reads and writes validated items, one per key. Unchanged text decodes to the same object. */
@@ -53,13 +53,23 @@ export class ItemStore {
   }
 
   async writeItem(item: EncodedItem): Promise<void> {
-    if (item.text === null) await this.removeItem(item.name);
-    else await this.storage.setItem(getStorageKey(item.name), item.text);
+    const key = getStorageKey(item.name);
+    if (item.text === null) await this.storage.removeItem(key);
+    else await this.storage.setItem(key, item.text);
     this.cache.set(item.name, item);
   }
 
+  async writeItems(items: readonly EncodedItem[]): Promise<void> {
+    for (const item of items) await this.writeItem(item);
+  }
+
   removeItem(name: StoredItemName): Promise<void> {
-    return this.storage.removeItem(getStorageKey(name));
+    return this.writeItem(encodeItem(name, EMPTY_ITEMS[name]));
+  }
+
+  /** The length of `item` minus that of the stored value that it would replace. */
+  getGrowth(item: EncodedItem): number {
+    return (item.text?.length ?? 0) - (this.cache.get(item.name)?.text?.length ?? 0);
   }
 
   private async readItem(name: StoredItemName): Promise<DecodeResult<unknown>> {
@@ -71,9 +81,11 @@ export class ItemStore {
     }
     const cachedItem = this.cache.get(name);
     if (cachedItem?.text === text) return { ok: true, data: cachedItem.data };
-    if (text === null) return { ok: true, data: EMPTY_ITEMS[name] };
 
-    const result = decodeEnvelope(text, ITEM_SCHEMAS[name]);
+    const result: DecodeResult<unknown> =
+      text === null
+        ? { ok: true, data: EMPTY_ITEMS[name] }
+        : decodeEnvelope(text, ITEM_SCHEMAS[name]);
     if (result.ok) this.cache.set(name, { name, text, data: result.data });
     return result;
   }

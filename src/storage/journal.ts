@@ -57,6 +57,14 @@ export function diffCollections(previous: Collections, next: Collections): Journ
   });
 }
 
+/** One invalid record would make its whole collection unreadable at the next launch. */
+export function assertValidChanges(changes: Journal): void {
+  for (const change of changes) {
+    const schema: v.GenericSchema = collectionsSchema.entries[change.collection];
+    v.assert(schema, change.operation === 'replace' ? change.value : change.upserts);
+  }
+}
+
 function applyChange(value: unknown, change: Change): unknown {
   if (change.operation === 'replace') return change.value;
   const records: StoredRecord[] = Array.isArray(value) ? value : [];

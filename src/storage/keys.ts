@@ -6,6 +6,7 @@ export type StoredItemName = CollectionName | 'journal';
 
 export const collectionNameSchema = v.keyof(collectionsSchema);
 export const COLLECTION_NAMES: readonly CollectionName[] = collectionNameSchema.options;
+export const ITEM_NAMES: readonly StoredItemName[] = [...COLLECTION_NAMES, 'journal'];
 
 export function getStorageKey(name: StoredItemName): string {
   return `sledline/${name}`;

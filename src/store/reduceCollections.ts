@@ -37,6 +37,7 @@ function isObsolete({ plan, completions }: Collections, action: UnknownAction): 
   }
   if (draftEdited.match(action)) {
     const { cycleNumber, sessionTemplateId } = action.payload.key;
+    if (cycleNumber !== plan.cycleNumber) return true;
     return completions.some(
       (completion) =>
         completion.cycleNumber === cycleNumber &&

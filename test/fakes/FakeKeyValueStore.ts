@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { KeyValueStore } from '@/device/storage/KeyValueStore';
+import { type KeyValueStore, StorageFullError } from '@/device/storage/KeyValueStore';
 
 import { Emitter } from './Emitter';
 
@@ -8,6 +8,8 @@ import { Emitter } from './Emitter';
 export class FakeKeyValueStore implements KeyValueStore {
   readonly externalWrites = new Emitter();
   isShared = false;
+  /** The limit on `getUsage()`. */
+  quota = Infinity;
   shouldFailRead: (key: string) => boolean = () => false;
   shouldFailWrite: (key: string) => boolean = () => false;
   private readonly mutex = new Mutex();
@@ -21,6 +23,8 @@ export class FakeKeyValueStore implements KeyValueStore {
 
   async setItem(key: string, value: string): Promise<void> {
     if (this.shouldFailWrite(key)) throw new Error(`setItem(${key}) failed.`);
+    const growth = value.length - (this.items.get(key)?.length ?? 0);
+    if (this.getUsage() + growth > this.quota) throw new StorageFullError(key);
     this.items.set(key, value);
   }
 
@@ -34,4 +38,9 @@ export class FakeKeyValueStore implements KeyValueStore {
   }
 
   subscribeToExternalWrites = this.externalWrites.subscribe;
+
+  /** The total length of the stored values. */
+  getUsage(): number {
+    return [...this.items.values()].reduce((total, value) => total + value.length, 0);
+  }
 }

@@ -1,9 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { healthStatusChanged } from './completions';
 import { actionCommitted } from './stored';
 
 export interface Notice {
-  /** The next successful save clears a `saveFailure`. A `warning` stays until dismissed. */
+  /** The athlete's next successful save clears a `saveFailure`. A `warning` stays until dismissed. */
   kind: 'saveFailure' | 'warning';
   message: string;
 }
@@ -16,7 +17,9 @@ export const noticeSlice = createSlice({
     noticeDismissed: () => null,
   },
   extraReducers: (builder) => {
-    builder.addCase(actionCommitted, (notice) => (notice?.kind === 'saveFailure' ? null : notice));
+    builder.addCase(actionCommitted, (notice, { payload }) =>
+      notice?.kind === 'saveFailure' && !healthStatusChanged.match(payload.action) ? null : notice,
+    );
   },
 });
 

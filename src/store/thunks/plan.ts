@@ -1,4 +1,6 @@
+import type { Completion } from '@/types/completion';
 import type { Plan } from '@/types/plan';
+import type { LocalDate } from '@/types/primitives';
 
 import { selectCompletions } from '../selectors/stored';
 import { planCreated } from '../slices/plan';
@@ -12,14 +14,22 @@ export type PlanChoices = Pick<
   'tier' | 'startDate' | 'trainingDays' | 'units' | 'division' | 'remindersOn'
 >;
 
+/**
+ * A log can outlive an unreadable plan. Its cycle continues unless `startDate` is after its last
+ * session, where continuing would tick weeks that are still ahead.
+ */
+function getCycleNumber(lastCompletion: Completion | undefined, startDate: LocalDate): number {
+  if (lastCompletion === undefined) return 1;
+  const { cycleNumber, date } = lastCompletion;
+  return startDate > date ? cycleNumber + 1 : cycleNumber;
+}
+
 export function createPlan(choices: PlanChoices): SaveThunk {
   return (dispatch, getState, { createId }) => {
-    // A log can outlive an unreadable plan. Its latest cycle then continues.
-    const cycleNumber = selectCompletions(getState()).at(-1)?.cycleNumber ?? 1;
     const plan: Plan = {
       ...choices,
       id: createId(),
-      cycleNumber,
+      cycleNumber: getCycleNumber(selectCompletions(getState()).at(-1), choices.startDate),
       reminderTime: DEFAULT_REMINDER_TIME,
       healthSync: false,
     };
