@@ -7,8 +7,11 @@ function rejectAsUnsupported(): Promise<never> {
 /** The implementation for platforms without a health store. */
 export function createHealthStore(): HealthStore {
   return {
+    name: 'the health store',
+    isPlatformSupported: false,
     getPermission: async () => 'unsupported',
     requestPermission: async () => 'unsupported',
+    openSettings: rejectAsUnsupported,
     saveWorkout: rejectAsUnsupported,
     deleteWorkout: rejectAsUnsupported,
   };

@@ -1,9 +1,18 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+
+import { openSession } from '@/hooks/openSession';
+import { useAppDispatch } from '@/hooks/store';
+import { subscribeToReminderTaps } from '@/store/thunks/reminders';
 
 import { useStackOptions } from './useStackOptions';
 
 /** Holds every screen that needs a plan. */
 export function PlanLayout(): ReactNode {
+  const dispatch = useAppDispatch();
+
+  // Subscribing here makes a tap that launched the app wait until its route exists.
+  useEffect(() => dispatch(subscribeToReminderTaps(openSession)), [dispatch]);
+
   return <Stack screenOptions={useStackOptions()} />;
 }

@@ -1,0 +1,10 @@
+import { noticeShown } from '../slices/notice';
+import type { AppThunk } from '../types';
+
+export function showWarning(message: string): AppThunk {
+  return (dispatch, getState) => {
+    // A background warning must not hide that the athlete's own change was not saved.
+    if (getState().notice?.kind === 'saveFailure') return;
+    dispatch(noticeShown({ kind: 'warning', message }));
+  };
+}
