@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { formatDate } from '@/rules/dateFormats';
 
@@ -26,12 +27,17 @@ export function DateTimeInput({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const valueText = mode === 'date' ? formatDate(value, 'full') : value;
 
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
   return (
     <>
       <Touchable
         label={label}
         aria-valuetext={valueText}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
         className="flex-row items-center justify-between gap-3 rounded-xl bg-field px-3.5 py-[15.5px]"
       >
         <Text variant="bodyStrong" className="shrink">

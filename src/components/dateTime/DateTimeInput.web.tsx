@@ -12,12 +12,13 @@ export function DateTimeInput({
   onChange,
   maximumDate,
 }: DateTimeInputProps): ReactNode {
-  const [incompleteValue, setIncompleteValue] = useState<string | null>(null);
+  // `value` may follow only after a save. Rendering the old one meanwhile would interrupt typing.
+  const [edit, setEdit] = useState<{ text: string; baseValue: string } | null>(null);
+  if (edit !== null && edit.baseValue !== value) setEdit(null);
 
-  function handleChange(nextValue: string): void {
-    const isComplete = COMPLETE_VALUE_PATTERN.test(nextValue);
-    setIncompleteValue(isComplete ? null : nextValue);
-    if (isComplete) onChange(nextValue);
+  function handleChange(text: string): void {
+    setEdit({ text, baseValue: value });
+    if (COMPLETE_VALUE_PATTERN.test(text)) onChange(text);
   }
 
   return (
@@ -25,9 +26,9 @@ export function DateTimeInput({
       type={mode}
       aria-label={label}
       max={maximumDate}
-      value={incompleteValue ?? value}
+      value={edit?.text ?? value}
       onChange={(event) => handleChange(event.target.value)}
-      onBlur={() => setIncompleteValue(null)}
+      onBlur={() => setEdit(null)}
       className="min-h-[52px] w-full rounded-xl bg-field px-3.5 font-strong text-body text-ink"
     />
   );

@@ -15,8 +15,11 @@ export function SystemPicker({
       mode,
       value: initialValue,
       maximumDate,
+      is24Hour: true,
       onValueChange: (_event, pickedValue) => onClose(pickedValue),
       onDismiss: () => onClose(null),
+      // The library otherwise swallows the error, and the field could not be opened again.
+      onError: () => onClose(null),
     }),
   );
 

@@ -22,6 +22,7 @@ export function SystemPicker({
         <DateTimePicker
           mode={mode}
           display="spinner"
+          locale="en-GB"
           value={value}
           maximumDate={maximumDate}
           onValueChange={(_event, pickedValue) => setValue(pickedValue)}

@@ -4,14 +4,16 @@ import { BackHeader } from '@/components/BackHeader';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DivisionField } from '@/components/plan/DivisionField';
+import { RemindersField } from '@/components/plan/RemindersField';
 import { StartDateField } from '@/components/plan/StartDateField';
 import { TierField } from '@/components/plan/TierField';
 import { TrainingDaysField } from '@/components/plan/TrainingDaysField';
 import { UnitsField } from '@/components/plan/UnitsField';
 import { Screen } from '@/components/Screen';
-import { useAppDispatch } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { getTrainingDaysError } from '@/rules/planChoices';
+import { selectReminderPermission } from '@/store/selectors/device';
 import { createPlan, type PlanChoices } from '@/store/thunks/plan';
 
 interface Props {
@@ -22,6 +24,7 @@ interface Props {
 
 export function ChoicesStep({ choices, onChange, onBack }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const reminderPermission = useAppSelector(selectReminderPermission);
   useHardwareBack(onBack);
 
   return (
@@ -54,6 +57,15 @@ export function ChoicesStep({ choices, onChange, onBack }: Props): ReactNode {
           onChange={(division) => onChange({ division })}
         />
       </Card>
+      {reminderPermission !== 'unsupported' && (
+        <Card>
+          <RemindersField
+            value={choices.remindersOn}
+            description="On the morning of each training day. You can change the time in Settings."
+            onChange={(remindersOn) => onChange({ remindersOn })}
+          />
+        </Card>
+      )}
     </Screen>
   );
 }
