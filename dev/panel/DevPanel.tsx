@@ -7,6 +7,8 @@ import { Touchable } from '@/components/Touchable';
 
 import type { DevServices } from '../createDevServices';
 import { ClockControls } from './ClockControls';
+import { HealthControls } from './HealthControls';
+import { ReminderControls } from './ReminderControls';
 import { ScenarioControls } from './ScenarioControls';
 
 /** Tailwind's `md` breakpoint, from which the panel stands beside the app. */
@@ -20,6 +22,11 @@ interface Props {
 export function DevPanel({ services, onRelaunch }: Props): ReactNode {
   const { width } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(width >= SIDE_BY_SIDE_MIN_WIDTH);
+
+  /** On a phone a permission changes in the system settings, so the app resumes afterwards. */
+  function resumeApp(): void {
+    services.clock.resumeAt(services.clock.getNow());
+  }
 
   return (
     <View
@@ -44,6 +51,8 @@ export function DevPanel({ services, onRelaunch }: Props): ReactNode {
         <ScrollView contentContainerClassName="gap-5 px-4 pb-4">
           <ClockControls clock={services.clock} />
           <ScenarioControls services={services} onRelaunch={onRelaunch} />
+          <ReminderControls reminders={services.reminders} onResume={resumeApp} />
+          <HealthControls health={services.health} onResume={resumeApp} />
         </ScrollView>
       )}
     </View>
