@@ -5,8 +5,7 @@ import { MAX_WEIGHT_KG, toDisplayWeight, toStoredKg } from './units';
 
 const WEIGHT_PATTERN = /^([-−+])?\s*([\d.,]+)\s*(?:(kgs?|kilos?|kilograms?|lbs?|pounds?)\.?)?$/;
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
-/** Only 1,000 to 1,999 can be meant as thousands: anything larger is far over the limit. */
-const THOUSANDS_PATTERN = /^1[.,]\d{3}$/;
+const THOUSANDS_PATTERN = /^[1-9][.,]\d{3}$/;
 
 function createFailure(message: string): ParseResult<never> {
   return { ok: false, message };

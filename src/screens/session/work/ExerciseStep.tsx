@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { formatDuration } from '@/rules/durationFormats';
 import { describeRaceLoad, formatDose } from '@/rules/session/exerciseText';
 import type { WorkStep } from '@/rules/session/workGroups';
 import type { WeightInput } from '@/types/sessionDraft';
@@ -58,7 +59,17 @@ export const ExerciseStep = memo(function ExerciseStep({
         ) : (
           <WeightReadout step={step} />
         ))}
-      <TimerButton exercise={exercise} name={movement.name} setKey={timedSetKey} />
+      {isEditable && exercise.durationSec !== null && (
+        <TimerButton
+          text={`Time ${formatDuration(exercise.durationSec)}`}
+          countdown={{
+            setKey: timedSetKey,
+            label: movement.name,
+            workSec: exercise.durationSec,
+            restSec: exercise.restSec,
+          }}
+        />
+      )}
     </View>
   );
 });

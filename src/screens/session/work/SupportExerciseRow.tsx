@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { formatDose } from '@/rules/session/exerciseText';
 import type { Exercise, Movement } from '@/types/programme';
 
+import { useSessionContext } from '../SessionContext';
 import { Dose } from './Dose';
 import { ExerciseCue } from './ExerciseCue';
 import { TimerButton } from './TimerButton';
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function SupportExerciseRow({ exercise, movement }: Props): ReactNode {
+  const { isEditable } = useSessionContext();
   return (
     <View className="gap-1 border-t border-field py-3">
       <View className="flex-row flex-wrap items-center gap-x-2">
@@ -23,10 +25,21 @@ export function SupportExerciseRow({ exercise, movement }: Props): ReactNode {
         <Text variant="bodyStrong" className="shrink grow basis-[6rem]">
           {movement.name}
         </Text>
-        <Dose amount={formatDose(exercise)} restSec={exercise.restSec} />
+        {isEditable && exercise.durationSec !== null ? (
+          <TimerButton
+            text={formatDose(exercise)}
+            countdown={{
+              setKey: null,
+              label: movement.name,
+              workSec: exercise.durationSec,
+              restSec: exercise.restSec,
+            }}
+          />
+        ) : (
+          <Dose amount={formatDose(exercise)} restSec={exercise.restSec} />
+        )}
       </View>
       <ExerciseCue exercise={exercise} movement={movement} advice={exercise.effort} />
-      <TimerButton exercise={exercise} name={movement.name} setKey={null} />
     </View>
   );
 }
