@@ -2,7 +2,7 @@ import { STATIONS } from '@/data/stations';
 import type { Station } from '@/types/programme';
 import type { RaceFormat, RaceResult, RaceTimes, SegmentId, SplitId, TimeId } from '@/types/race';
 
-export const RUN_DISTANCE_M = 1000;
+const RUN_DISTANCE_M = 1000;
 
 /** The share of every run and station that a format covers. */
 export const FORMAT_SCALES: Record<RaceFormat, number> = { full: 1, half: 0.5 };
@@ -34,6 +34,12 @@ export function findSegment(id: TimeId): Segment | undefined {
 
 export function getTimeName(id: TimeId): string {
   return findSegment(id)?.name ?? (id === 'total' ? 'Total time' : 'Transitions');
+}
+
+/** Null for a station that is counted in reps. */
+export function getDistanceM({ station }: Segment, format: RaceFormat): number | null {
+  const fullDistanceM = station ? station.distanceM : RUN_DISTANCE_M;
+  return fullDistanceM === null ? null : fullDistanceM * FORMAT_SCALES[format];
 }
 
 export function getRaceTimes(race: RaceResult): RaceTimes {

@@ -6,7 +6,7 @@ import { type Finish, getTypicalSplitSec } from './typicalTimes';
 
 export const DEFAULT_GOALS_SEC: Record<RaceFormat, number> = { full: 90 * 60, half: 45 * 60 };
 
-const GAP_COUNT = SEGMENTS.length - 1;
+export const GAP_COUNT = SEGMENTS.length - 1;
 
 /** Each of the 16 targets can be rounded up by half a second. */
 const MAX_ROUNDING_SEC = 8;

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { findSourceRace, sortRacesLatestFirst } from '@/rules/races/raceHistory';
+import { findPreviousRace, findSourceRace, sortRacesLatestFirst } from '@/rules/races/raceHistory';
 import { buildTargets, DEFAULT_GOALS_SEC, getRunPaceSecPerKm } from '@/rules/races/targets';
-import type { RaceFormat } from '@/types/race';
+import type { GoalTimes, RaceFormat, RaceResult } from '@/types/race';
 
 import type { RootState } from '../types';
 import { selectCollections, selectPlan } from './stored';
@@ -13,8 +13,20 @@ export const selectRaces = createSelector(
   sortRacesLatestFirst,
 );
 
+export function selectRace(state: RootState, raceId: string): RaceResult | undefined {
+  return selectRaces(state).find(({ id }) => id === raceId);
+}
+
+export function selectPreviousRace(state: RootState, race: RaceResult): RaceResult | null {
+  return findPreviousRace(selectRaces(state), race);
+}
+
+export function selectGoalTimes(state: RootState): GoalTimes {
+  return selectCollections(state).goalTimes;
+}
+
 function selectOwnGoalSec(state: RootState, format: RaceFormat): number | null {
-  return selectCollections(state).goalTimes[format];
+  return selectGoalTimes(state)[format];
 }
 
 export const selectRaceTargets = createSelector(

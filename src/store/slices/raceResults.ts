@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_COLLECTIONS } from '@/types/collections';
 import type { RaceResult } from '@/types/race';
 
+import { stopwatchResultSaved } from './stopwatch';
+
 export const raceResultsSlice = createSlice({
   name: 'raceResults',
   initialState: EMPTY_COLLECTIONS.raceResults,
@@ -14,6 +16,11 @@ export const raceResultsSlice = createSlice({
     },
     raceDeleted: (races, { payload }: PayloadAction<{ raceId: string }>) =>
       races.filter(({ id }) => id !== payload.raceId),
+  },
+  extraReducers: (builder) => {
+    builder.addCase(stopwatchResultSaved, (races, { payload: race }) => {
+      races.push(race);
+    });
   },
 });
 
