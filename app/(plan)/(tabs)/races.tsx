@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/error/NotFoundScreen';
+export { RacesScreen as default } from '@/screens/races/RacesScreen';

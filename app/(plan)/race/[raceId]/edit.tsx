@@ -1,0 +1,1 @@
+export { EditRaceScreen as default } from '@/screens/raceForm/EditRaceScreen';

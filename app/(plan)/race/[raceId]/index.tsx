@@ -1,0 +1,1 @@
+export { RaceResultScreen as default } from '@/screens/raceResult/RaceResultScreen';

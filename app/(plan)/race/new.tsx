@@ -1,0 +1,1 @@
+export { AddRaceScreen as default } from '@/screens/raceForm/AddRaceScreen';

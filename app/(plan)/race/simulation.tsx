@@ -1,0 +1,1 @@
+export { SimulationFormScreen as default } from '@/screens/raceForm/SimulationFormScreen';
