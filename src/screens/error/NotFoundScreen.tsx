@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 
+import { HomeButton } from './HomeButton';
+
 export function NotFoundScreen(): ReactNode {
   return (
-    <Screen footer={<Button label="Go to Today" onPress={() => router.dismissTo('/')} />}>
+    <Screen footer={<HomeButton />}>
       <EmptyState
         icon="compass"
         title="Off the course"

@@ -1,28 +1,38 @@
-import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 
-export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
-  async function returnToToday(): Promise<void> {
-    await retry();
-    router.replace('/');
-  }
+import { HomeButton } from './HomeButton';
 
+export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
-    <Screen footer={<Button label="Go to Today" onPress={returnToToday} />}>
+    <Screen
+      footer={
+        <>
+          <HomeButton onLeave={retry} />
+          <Button label="Try again" variant="quiet" onPress={retry} />
+        </>
+      }
+    >
       <EmptyState
         icon="alert-triangle"
         title="Something went wrong"
         message="This screen couldn’t be shown. Everything you saved is still on this device."
         headingLevel={1}
       >
-        <Text variant="caption" tone="quiet" selectable className="text-center">
-          {error.message}
-        </Text>
+        <Card className="-mx-4 gap-1">
+          <Text variant="label" tone="quiet">
+            Technical detail
+          </Text>
+          <Text variant="caption" tone="secondary" selectable>
+            {error.message}
+          </Text>
+        </Card>
       </EmptyState>
     </Screen>
   );
