@@ -56,7 +56,9 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testMatch: PURE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
+      testMatch: [...PURE_TEST_DIRECTORIES, '<rootDir>/bench/'].map(
+        (directory) => `${directory}**/*.test.ts`,
+      ),
     },
     createPhoneProject('ios', 'android'),
     createPhoneProject('android', 'ios'),

@@ -9,7 +9,7 @@ import type { Completion, WeightEntry } from '@/types/completion';
 import { type Plan, SESSIONS_PER_CYCLE } from '@/types/plan';
 import type { Exercise, SessionTemplate } from '@/types/programme';
 
-const DAYS_BETWEEN_CYCLE_STARTS = 91;
+export const DAYS_BETWEEN_CYCLE_STARTS = 91;
 
 const NOTES = [
   'Felt strong. The last round was the quickest.',
