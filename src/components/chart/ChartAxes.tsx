@@ -9,6 +9,7 @@ import { Text } from '../Text';
 import { BlockBand } from './BlockBand';
 
 const LABEL_SIZE = 11;
+const WEEK_LABEL_SIZE = 10;
 
 interface Props {
   ticks: readonly number[];
@@ -37,7 +38,8 @@ export function ChartAxes({ ticks, units, children }: Props): ReactNode {
           {BLOCKS.map((block) => (
             <BlockBand key={block.id} block={block} />
           ))}
-          <View className="absolute inset-0">{children}</View>
+          {/* Ignores touches, so that a drag on the plot scrolls the page. */}
+          <View className="pointer-events-none absolute inset-0">{children}</View>
         </View>
       </View>
       <View className="mt-2 flex-row">
@@ -49,7 +51,7 @@ export function ChartAxes({ ticks, units, children }: Props): ReactNode {
             key={week}
             variant="figure"
             tone="quiet"
-            fixedSize={LABEL_SIZE}
+            fixedSize={WEEK_LABEL_SIZE}
             className="flex-1 text-center"
           >
             {week}

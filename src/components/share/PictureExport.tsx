@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { PixelRatio, View } from 'react-native';
 
 import type { PictureOptions } from '@/device/sharing/PictureOptions';
+import { toCaptureLength } from '@/device/sharing/toCaptureLength';
 
 import { deferredModule } from '../deferred/deferredModule';
 
@@ -24,7 +25,6 @@ export function PictureExport({
 }: Props): ReactNode {
   const viewRef = useRef<View>(null);
   const hasStarted = useRef(false);
-  const scale = 1 / PixelRatio.get();
 
   async function sharePicture(): Promise<void> {
     const view = viewRef.current;
@@ -45,10 +45,14 @@ export function PictureExport({
       aria-hidden
       collapsable={false}
       className="absolute top-0"
-      style={{ left: -2 * size.width, width: size.width * scale, height: size.height * scale }}
+      style={{
+        left: -2 * size.width,
+        width: toCaptureLength(size.width),
+        height: toCaptureLength(size.height),
+      }}
       onLayout={sharePicture}
     >
-      {renderCard(scale)}
+      {renderCard(1 / PixelRatio.get())}
     </View>
   );
 }

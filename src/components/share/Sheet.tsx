@@ -26,8 +26,10 @@ export function Sheet({ label, ...sheetProps }: Props): ReactNode {
       aria-label={label}
       onRequestClose={sheetProps.onClose}
     >
+      {/* Takes the first focus, which would otherwise scroll the sheet while it slides in. */}
       <View
-        className="w-full max-w-[480px] flex-1 self-center"
+        tabIndex={-1}
+        className="w-full max-w-[480px] flex-1 self-center web:outline-none"
         onAccessibilityEscape={sheetProps.onClose}
       >
         {deferred.status === 'failed' && fallback}

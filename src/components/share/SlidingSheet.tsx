@@ -22,6 +22,8 @@ export function SlidingSheet({ footer, onClose, children }: SheetProps): ReactNo
     <GestureHandlerRootView>
       <BottomSheet
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         topInset={topInset}
         animationConfigs={ANIMATION_CONFIG}
         backdropComponent={SheetBackdrop}

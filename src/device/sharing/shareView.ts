@@ -4,9 +4,6 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { PictureOptions } from './PictureOptions';
 
-/** A phone already has everything that a capture needs. */
-export async function prepareCapture(): Promise<void> {}
-
 /** Opens the system share sheet with a PNG of `view`. Dismissing the sheet also resolves. */
 export async function shareView(view: View, { fileName, size }: PictureOptions): Promise<void> {
   const uri = await captureRef(view, {

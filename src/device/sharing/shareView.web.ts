@@ -3,8 +3,6 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { PictureOptions } from './PictureOptions';
 
-export { embedPageStyles as prepareCapture } from './embedPageStyles.web';
-
 /** Downloads a PNG of `view`, because expo-sharing can share only links in a browser. */
 export async function shareView(view: View, { fileName, size }: PictureOptions): Promise<void> {
   const link = document.createElement('a');

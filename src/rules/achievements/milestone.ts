@@ -2,7 +2,6 @@ import { getBlockForWeek } from '@/data/blocks';
 import type { Completion } from '@/types/completion';
 import { SESSIONS_PER_CYCLE, SESSIONS_PER_WEEK } from '@/types/plan';
 
-import { formatQuantity } from '../labels';
 import {
   type BlockProgress,
   type CycleProgress,
@@ -33,9 +32,7 @@ function getHeadline(progress: CycleProgress, blockProgress: BlockProgress, week
   if (progress.size === SESSIONS_PER_CYCLE) return 'All twelve weeks finished';
   if (blockProgress.isComplete) return `${blockProgress.block.name} finished`;
   const remainingCount = SESSIONS_PER_WEEK - listCompletionsInWeeks(progress, [week, week]).length;
-  return remainingCount === 0
-    ? `Week ${week} finished`
-    : `${formatQuantity(remainingCount, 'session')} left in week ${week}`;
+  return remainingCount === 0 ? `Week ${week} finished` : `${remainingCount} to go in week ${week}`;
 }
 
 /** `progress` includes `completion`. */

@@ -2,9 +2,9 @@ const TICK_STEPS = [1, 2, 5, 10, 20, 50, 100, 200];
 const LARGEST_TICK_STEP = 500;
 const MAX_STEPS_ACROSS_DATA = 4;
 /** Equal or close weights get an axis that spans at least this fraction of the heaviest. */
-const MIN_SPAN_FRACTION = 0.25;
+const MIN_SPAN_FRACTION = 0.2;
 /** The least distance, in steps, between a point and an end of the axis. */
-const MARGIN_STEPS = 0.3;
+const MARGIN_STEPS = 0.25;
 
 export interface WeightAxis {
   min: number;
@@ -19,8 +19,10 @@ export function getWeightAxis(weights: readonly number[]): WeightAxis {
   const heaviest = Math.max(...weights);
   const span = Math.max(heaviest - lightest, heaviest * MIN_SPAN_FRACTION);
   const step = TICK_STEPS.find((size) => span / size <= MAX_STEPS_ACROSS_DATA) ?? LARGEST_TICK_STEP;
-  const min = Math.max(Math.floor(lightest / step - MARGIN_STEPS), 0) * step;
-  const max = Math.ceil(heaviest / step + MARGIN_STEPS) * step;
+  const middle = (lightest + heaviest) / 2;
+  const halfRange = span / 2 + step * MARGIN_STEPS;
+  const min = Math.max(Math.floor((middle - halfRange) / step), 0) * step;
+  const max = Math.ceil((middle + halfRange) / step) * step;
   const ticks = Array.from({ length: (max - min) / step + 1 }, (_, index) => min + index * step);
   return { min, max, ticks };
 }

@@ -28,7 +28,7 @@ export function AchievementsScreen(): ReactNode {
         ))}
       </View>
       <Text variant="caption" tone="quiet" className="text-center">
-        A badge is yours for good, even if you undo a session or start again.
+        A badge is yours for good, even if you undo a session.
       </Text>
     </Screen>
   );

@@ -6,6 +6,8 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { usePalette } from '@/hooks/useColours';
 import type { Badge, BadgeProgress } from '@/rules/achievements/badges';
 
+import { BlockProgressBar } from './BlockProgressBar';
+
 interface Props {
   badge: Badge;
   progress: BadgeProgress;
@@ -15,11 +17,15 @@ export function BadgeProgressBar({ badge, progress: { count, target } }: Props):
   const palette = usePalette();
   return (
     <View {...getProgressProps(badge.name, count, target)} aria-valuetext={`${count} of ${target}`}>
-      <ProgressBar
-        fraction={count / target}
-        colour={palette.secondary}
-        trackColour={palette.field}
-      />
+      {badge.block ? (
+        <BlockProgressBar block={badge.block} fraction={count / target} />
+      ) : (
+        <ProgressBar
+          fraction={count / target}
+          colour={palette.secondary}
+          trackColour={palette.field}
+        />
+      )}
     </View>
   );
 }

@@ -8,21 +8,19 @@ import { UndoCompletionDialog } from '@/components/completion/UndoCompletionDial
 import { IconButton } from '@/components/IconButton';
 import { NoteField } from '@/components/NoteField';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { getBlockForWeek } from '@/data/blocks';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useAppDispatch } from '@/hooks/store';
 import { useBlockColours } from '@/hooks/useColours';
 import { useFieldFocus } from '@/hooks/useFieldFocus';
-import { formatDate } from '@/rules/dateFormats';
-import { TIER_NAMES } from '@/rules/labels';
 import { createEntryForm, hasEntryChanges, listAddableExerciseIds } from '@/rules/log/entryForm';
 import { getCompletionTitle } from '@/rules/log/entryText';
 import type { LogEntry } from '@/rules/logEntries';
 import { NOTE_FIELD_ID, parseSessionRecord } from '@/rules/session/sessionRecord';
 import { editCompletion } from '@/store/thunks/completions';
 
+import { EntryFacts } from './EntryFacts';
 import { EntryWeights } from './EntryWeights';
 
 interface Props {
@@ -66,17 +64,7 @@ export function LogEntryEditor({ entry, isDeleting, onDeletingChange }: Props): 
       }
       footer={<Button label="Save" onPress={saveEntry} />}
     >
-      <Text tone="secondary">
-        {formatDate(completion.date, 'full')} · {completion.durationMin} min ·{' '}
-        {TIER_NAMES[completion.tier]} tier · Cycle {completion.cycleNumber}
-      </Text>
-      <EntryWeights
-        weights={form.weights}
-        addableExerciseIds={listAddableExerciseIds(entry, form)}
-        colour={accent}
-        getFieldRef={getFieldRef}
-        onChange={(weights) => setForm({ ...form, weights })}
-      />
+      <EntryFacts completion={completion} />
       <Card>
         <NoteField
           ref={getFieldRef(NOTE_FIELD_ID)}
@@ -84,6 +72,13 @@ export function LogEntryEditor({ entry, isDeleting, onDeletingChange }: Props): 
           onChange={(note) => setForm({ ...form, note })}
         />
       </Card>
+      <EntryWeights
+        weights={form.weights}
+        addableExerciseIds={listAddableExerciseIds(entry, form)}
+        colour={accent}
+        getFieldRef={getFieldRef}
+        onChange={(weights) => setForm({ ...form, weights })}
+      />
       <Button
         label="Delete entry"
         icon="trash-2"

@@ -13,7 +13,7 @@ interface Props {
 
 export function DateRail({ date, colours: { accent, tint } }: Props): ReactNode {
   return (
-    <View className="min-w-16 items-center px-2 py-3.5" style={{ backgroundColor: tint }}>
+    <View className="min-w-16 grow items-center px-2 py-3.5" style={{ backgroundColor: tint }}>
       <Text variant="label" colour={accent}>
         {formatDate(date, 'shortWeekday')}
       </Text>

@@ -60,10 +60,11 @@ export const LogEntryCard = memo(function LogEntryCard({ entry, units }: Props):
     <Touchable
       label={labelParts.filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/entry/${completion.id}`)}
-      className="flex-row overflow-hidden rounded-2xl border border-border bg-card"
+      className="flex-row flex-wrap overflow-hidden rounded-2xl border border-border bg-card"
     >
       <DateRail date={completion.date} colours={colours} />
-      <View className="flex-1 justify-center gap-2.5 p-3.5">
+      {/* With large text this wraps below the rail, which then grows to the full width. */}
+      <View className="shrink grow-[100] basis-[11rem] justify-center gap-2.5 p-3.5">
         <View className="gap-1">
           <Text variant="heading">{title}</Text>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

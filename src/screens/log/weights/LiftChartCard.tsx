@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { WeightChart } from '@/components/chart/WeightChart';
 import { Text } from '@/components/Text';
+import { DIVISION_NAMES } from '@/rules/labels';
 import { getExerciseName } from '@/rules/log/entryText';
-import { getRaceWeightKg } from '@/rules/weights/raceLoads';
+import { formatRaceWeight, getRaceWeightKg } from '@/rules/weights/raceLoads';
 import { formatWeight } from '@/rules/weights/units';
 import { describeGain, type LiftHistory } from '@/rules/weights/weightHistory';
 import type { Division, Units } from '@/types/plan';
@@ -51,6 +52,11 @@ export function LiftChartCard({ lift, units, division }: Props): ReactNode {
           <WeeklyFigure key={figure.week} figure={figure} units={units} />
         ))}
       </View>
+      {raceWeightKg !== null && (
+        <Text variant="caption" tone="secondary">
+          Race weight for {DIVISION_NAMES[division]}: {formatRaceWeight(raceWeightKg, units)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -31,14 +31,16 @@ export function LiftRow({ lift, units, isFirst, isSelected, onPress }: Props): R
       className={clsx('flex-row items-center gap-2.5 py-3.5', !isFirst && 'border-t border-border')}
     >
       <LiftGlyph exerciseId={lift.exerciseId} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <Text variant="bodyStrong" className="shrink grow basis-[4.5rem]">
           {name}
         </Text>
         <Text variant="caption" tone="secondary">
           {formatGain(lift, units)}
         </Text>
-        <Text variant="figure">{weight}</Text>
+        <Text variant="figure" className="min-w-[4.5rem] text-right">
+          {weight}
+        </Text>
       </View>
       <Icon
         name={isSelected ? 'check' : 'chevron-right'}

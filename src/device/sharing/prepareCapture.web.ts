@@ -22,7 +22,7 @@ async function embedRule(rule: CSSRule): Promise<string> {
  * view-shot lays out a clone of the page, which would fetch every stylesheet and font again. This
  * gives the clone in-memory copies instead, so that a capture works offline.
  */
-export async function embedPageStyles(): Promise<void> {
+export async function prepareCapture(): Promise<void> {
   const sheets = Array.from(document.styleSheets).filter(isNetworkDependent);
   for (const { cssRules, ownerNode } of sheets) {
     if (!(ownerNode instanceof Element)) continue;

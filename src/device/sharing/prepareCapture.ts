@@ -1,0 +1,2 @@
+/** A phone already has everything that a capture needs. */
+export async function prepareCapture(): Promise<void> {}
