@@ -12,3 +12,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => 'file:///cache/picture.png'),
+}));
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

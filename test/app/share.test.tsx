@@ -1,0 +1,68 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import { Modal, PixelRatio, View } from 'react-native';
+
+import { PictureExport } from '@/components/share/PictureExport';
+import { buildHistory } from '@dev/scenarios/buildHistory';
+import { createTestServices } from '@test/support/createTestServices';
+import { advanceTime, pressControl, renderApp } from '@test/support/renderApp';
+
+async function completeFirstSession() {
+  await renderApp(createTestServices({ collections: buildHistory() }), '/session/full-w01-d1');
+  await pressControl('Complete');
+}
+
+function getPictureView() {
+  return screen.UNSAFE_getByType(PictureExport).findByType(View);
+}
+
+/** Jest performs no layout, and the capture waits for it. */
+async function layOutPicture() {
+  fireEvent(getPictureView(), 'layout');
+  await advanceTime();
+}
+
+describe('the share sheet', () => {
+  beforeEach(() => jest.mocked(shareAsync).mockClear());
+
+  it('opens the system sheet once with a PNG, even after a double tap', async () => {
+    await completeFirstSession();
+
+    await pressControl('Share');
+    await pressControl('Share');
+    await layOutPicture();
+
+    expect(jest.mocked(shareAsync).mock.calls).toEqual([
+      ['file:///cache/picture.png', { mimeType: 'image/png', UTI: 'public.png' }],
+    ]);
+  });
+
+  it('lays the picture out at 1080 × 1350 device pixels', async () => {
+    await completeFirstSession();
+
+    await pressControl('Share');
+
+    const { width, height } = getPictureView().props.style;
+    expect([width, height].map(PixelRatio.getPixelSizeForLayoutSize)).toEqual([1080, 1350]);
+  });
+
+  it('reports a failed share, and keeps the completion', async () => {
+    jest.mocked(shareAsync).mockRejectedValueOnce(new Error('No activity can share the file.'));
+    await completeFirstSession();
+
+    await pressControl('Share');
+    await layOutPicture();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t share/);
+    expect(screen.getByRole('button', { name: 'Undo completion' })).toBeOnTheScreen();
+  });
+
+  it('closes on the system’s back request, and keeps the completion', async () => {
+    await completeFirstSession();
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Undo completion' })).toBeEnabled();
+  });
+});
