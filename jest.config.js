@@ -16,10 +16,18 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
 ];
 
-/** Layers that import no React Native code, so their tests need no phone preset. */
-const PURE_TEST_DIRECTORIES = ['rules', 'data', 'storage', 'store', 'theme'].map(
-  (layer) => `<rootDir>/src/${layer}/`,
-);
+/** Directories whose tests import no React Native code, and so need no phone preset. */
+const PURE_TEST_DIRECTORIES = [
+  'bench',
+  'plugins',
+  'scripts',
+  'src/data',
+  'src/rules',
+  'src/storage',
+  'src/store',
+  'src/theme',
+  'test/support',
+].map((directory) => `<rootDir>/${directory}/`);
 
 const sharedConfig = {
   moduleNameMapper: {
@@ -56,9 +64,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testMatch: [...PURE_TEST_DIRECTORIES, '<rootDir>/bench/'].map(
-        (directory) => `${directory}**/*.test.ts`,
-      ),
+      testEnvironment: '<rootDir>/test/jest/TimeZoneEnvironment.js',
+      testMatch: PURE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
     },
     createPhoneProject('ios', 'android'),
     createPhoneProject('android', 'ios'),
