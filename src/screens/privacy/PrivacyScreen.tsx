@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,13 +7,22 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { navigateBack } from '@/hooks/navigateBack';
+import { useAppSelector } from '@/hooks/store';
+import { selectHasPlan } from '@/store/selectors/stored';
 
 import { PRIVACY_TOPICS } from './privacyTopics';
 
-/** Reads no stored data, because Health Connect can open it before onboarding. */
+function openOnboarding(): void {
+  router.dismissTo('/onboarding');
+}
+
+/** Needs no plan, because Health Connect can open it before onboarding. */
 export function PrivacyScreen(): ReactNode {
+  const handleBack = useAppSelector(selectHasPlan) ? navigateBack : openOnboarding;
+
   return (
-    <Screen header={<BackHeader title="Privacy" eyebrow="Sledline" />}>
+    <Screen header={<BackHeader title="Privacy" eyebrow="Sledline" onBack={handleBack} />}>
       <View className="gap-2 rounded-[20px] bg-panel p-5">
         <Icon name="lock" size={24} tone="white" />
         <Text variant="title" tone="white" headingLevel={2}>

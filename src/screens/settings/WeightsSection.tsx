@@ -18,7 +18,7 @@ export function WeightsSection(): ReactNode {
         <UnitsField
           value={plan.units}
           onChange={(units) => dispatch(saveSettings({ units }))}
-          hint="Changes how weights are shown, never what you logged."
+          hint="Only the display changes, never your log."
         />
         <DivisionField
           value={plan.division}
