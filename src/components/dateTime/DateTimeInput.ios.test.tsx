@@ -1,0 +1,65 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { createAppStore } from '@/store/createAppStore';
+import { createTestServices } from '@test/support/createTestServices';
+
+import { DateTimeInput } from './DateTimeInput';
+import type { DateTimeInputProps } from './DateTimeInputProps';
+
+const onChange = jest.fn();
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openPicker(props: Omit<DateTimeInputProps, 'label' | 'onChange'>) {
+  render(
+    <Provider store={createAppStore(createTestServices())}>
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        <DateTimeInput label="When" onChange={onChange} {...props} />
+      </SafeAreaInsetsContext>
+    </Provider>,
+  );
+  await pressButton('When');
+  return screen.UNSAFE_getByProps({ display: 'spinner' });
+}
+
+beforeEach(() => void jest.clearAllMocks());
+
+describe('DateTimeInput on iOS', () => {
+  it('opens on the local date, and allows the whole of the maximum date', async () => {
+    const picker = await openPicker({
+      mode: 'date',
+      value: '2027-02-01',
+      maximumDate: '2027-02-10',
+    });
+
+    expect(picker.props).toMatchObject({
+      mode: 'date',
+      value: new Date('2027-02-01T12:00'),
+      maximumDate: new Date('2027-02-10T23:59:59.999'),
+    });
+  });
+
+  it('reports only the value that the wheels show at Done', async () => {
+    const picker = await openPicker({ mode: 'time', value: '07:00' });
+    fireEvent(picker, 'valueChange', {}, new Date('2026-01-15T18:00'));
+    fireEvent(picker, 'valueChange', {}, new Date('2026-01-15T18:05'));
+
+    await pressButton('Done');
+
+    expect(onChange.mock.calls).toEqual([['18:05']]);
+  });
+
+  it('closes and keeps its value at Cancel', async () => {
+    const picker = await openPicker({ mode: 'date', value: '2027-02-01' });
+    fireEvent(picker, 'valueChange', {}, new Date('2027-02-05T12:00'));
+
+    await pressButton('Cancel');
+
+    expect(onChange).not.toHaveBeenCalled();
+    expect(screen.getByRole('button')).toHaveAccessibilityValue({ text: 'Mon 1 Feb 2027' });
+  });
+});
