@@ -76,6 +76,7 @@ const config: ExpoConfig = {
     'react-native-health-connect',
     ['./plugins/withPrivacyPolicyLink', { url: `${URL_SCHEME}://privacy` }],
     './plugins/withOfflineRelease',
+    ['./plugins/withStorageCapacity', { sizeMb: 32 }],
     ['./plugins/withAccentColour', { light: LIGHT_PALETTE.ink, dark: DARK_PALETTE.ink }],
   ],
 };
