@@ -12,6 +12,9 @@ const MIN_FULL_RUN_SEC = 60;
 const MIN_STATION_SEC = 15;
 const MAX_SPLIT_SEC = 3 * 3600;
 
+const MINUTES_PATTERN = /^\d\d?$/;
+const HOURS_AND_MINUTES_PATTERN = /^(?:\d\d?[:.,]?)?\d\d$/;
+
 interface TimeRange {
   /** What is being timed, for use in a message. */
   subject: string;
@@ -51,15 +54,19 @@ function parseWithinRange(text: string, { subject, minSec, maxSec }: TimeRange):
   return { ok: false, message: `${formatDuration(result.value)} is ${cause}.` };
 }
 
+/** Reads `text` as if its seconds had been left off: "90" as 90:00, and "1:30" as 1:30:00. */
+function suggestTimeSec(text: string, id: TimeId, range: TimeRange): number | null {
+  const pattern = id === 'total' ? HOURS_AND_MINUTES_PATTERN : MINUTES_PATTERN;
+  if (!pattern.test(text)) return null;
+  const result = parseWithinRange(`${text.replace(/\D/, '')}00`, range);
+  return result.ok ? result.value : null;
+}
+
 /** Parses the text of the time field `id` to seconds, or to null if blank. A goal is a `total`. */
 export function parseRaceTime(text: string, id: TimeId, format: RaceFormat): TimeResult {
   const range = getTimeRange(id, format);
   const result = parseWithinRange(text, range);
   if (result.ok) return result;
-
-  // The usual mistake is to leave off the seconds. Only a total is likely to be in hours.
-  const withSeconds = parseWithinRange(`${text.trim().replace(/[:.,](?=\d\d$)/, '')}00`, range);
-  const suggestedSec = withSeconds.ok ? withSeconds.value : null;
-  const isLikely = suggestedSec !== null && (id === 'total' || /^\d\d?$/.test(text.trim()));
-  return isLikely ? { ...result, suggestedSec } : result;
+  const suggestedSec = suggestTimeSec(text.trim(), id, range);
+  return suggestedSec === null ? result : { ...result, suggestedSec };
 }

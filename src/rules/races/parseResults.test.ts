@@ -69,6 +69,8 @@ describe('notes', () => {
     ['wallballs 6:40', { wall_balls: 400 }],
     ['Total 1:28:10', { total: 5290 }],
     ['Finish time 1h 28m 10s', { total: 5290 }],
+    ['Run 3 1.02 km 4:50', { run_3: 290 }],
+    ['Farmers 22.50kg 2:05', { farmers_carry: 125 }],
     ['2nd run (1km) 4.50', { run_2: 290 }],
     ['Sled push 50m 152 kg 3m 20s', { sled_push: 200 }],
     ['4:28 run 1\n4:31 ski\n5:02 run 2', { run_1: 268, ski_erg: 271, run_2: 302 }],

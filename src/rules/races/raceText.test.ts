@@ -19,8 +19,8 @@ describe('formatTargetPace', () => {
 describe('formatSegmentWork', () => {
   it.each([
     ['run_1', '500 m'],
-    ['sled_push', '25 m · 152 kg including sled'],
-    ['wall_balls', '50 reps · 6 kg'],
+    ['sled_push', '25 m · Race 152 kg, including sled'],
+    ['wall_balls', '50 reps · Race 6 kg, 3 m target'],
   ] as const)('halves the work of %s, but not the load', (id, expectedText) => {
     const plan = { division: 'open_m', units: 'kg' } as const;
     expect(formatSegmentWork(findSegment(id)!, 'half', plan)).toBe(expectedText);

@@ -15,7 +15,7 @@ import {
   TIME_IDS,
 } from './segments';
 import { GAP_COUNT, getRunPaceSecPerKm, type RaceTargets, type SplitTarget } from './targets';
-import { formatRaceWeight, getRaceWeightKg } from '../weights/raceLoads';
+import { describeRaceLoad } from '../session/exerciseText';
 
 const ERG_IDS: readonly Segment['id'][] = ['ski_erg', 'row'];
 const RUN_PACE_UNIT = { distanceM: 1000, symbol: 'km' };
@@ -64,18 +64,16 @@ export function formatTargetPace(
   return `${formatDuration((targetSec * unit.distanceM) / distanceM)}/${unit.symbol}`;
 }
 
-/** "500 m" or "100 reps · 6 kg". */
+/** "500 m" or "100 m · Race 20 kg". */
 export function formatSegmentWork(
   segment: Segment,
   format: RaceFormat,
-  { division, units }: Pick<Plan, 'division' | 'units'>,
+  plan: Pick<Plan, 'division' | 'units'>,
 ): string {
   const reps = segment.station?.reps;
   const work = reps ? `${reps * FORMAT_SCALES[format]} reps` : `${getDistanceM(segment, format)} m`;
-  const weightKg = getRaceWeightKg(segment.id, division);
-  if (weightKg === null) return work;
-  const loadNote = getMovement(segment.id).loadNote ?? '';
-  return `${work} · ${formatRaceWeight(weightKg, units)} ${loadNote}`.trim();
+  const load = segment.station && describeRaceLoad(getMovement(segment.id), plan);
+  return load === null ? work : `${work} · ${load}`;
 }
 
 export function summariseTargets(targets: RaceTargets): string {

@@ -30,7 +30,7 @@ const LABEL_PATTERNS: readonly [RowKind, RegExp][] = [
 /** The last words of the lower-case `text`, without punctuation or filler. */
 function extractLabel(text: string): string {
   return text
-    .replace(/['’]/g, '')
+    .replace(/['’]|\.(?=\d)/g, '')
     .replace(/[^\p{L}\d]+/gu, ' ')
     .slice(-MAX_LABEL_LENGTH)
     .replace(FILLER_PATTERN, '')

@@ -3,7 +3,7 @@ import { classifyLabel } from './resultLabels';
 /** Bare digits are never a time here, because a results table also holds places. */
 const TIME_FORMS = [
   /\d+(?::\d+)+(?:\.\d+)?/,
-  /\d{1,3}(?:[.'’′]\d\d){1,2}(?!\.?\d)/,
+  /\d{1,3}(?:[.'’′]\d\d){1,2}(?!\.?\d| ?(?:kg|lbs?|km|m)\b)/,
   /\d+ ?h ?\d+ ?m(?:ins?)?(?: ?\d+ ?s(?:ecs?)?)?\b/,
   // From 20 up, "m" is a station's distance in metres.
   /(?:\d+ ?mins?|1?\d ?m) ?\d+ ?s(?:ecs?)?\b/,

@@ -45,7 +45,7 @@ export function countFinishedLaps({ tapTimesMs }: Stopwatch): number {
   return tapTimesMs.length - 1;
 }
 
-export function isStopwatchFinished(stopwatch: Stopwatch): boolean {
+function isStopwatchFinished(stopwatch: Stopwatch): boolean {
   return countFinishedLaps(stopwatch) >= LAP_COUNT;
 }
 
