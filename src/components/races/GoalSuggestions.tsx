@@ -39,7 +39,7 @@ export function GoalSuggestions({ race: { format, totalSec }, onGoalSet }: Props
             aria-checked={isChecked}
             onPress={() => setGoal(goalSec)}
             className={clsx(
-              'grow basis-[4.75rem] items-center rounded-xl py-2.5',
+              'min-w-[30%] grow items-center rounded-xl px-1.5 py-2.5',
               isChecked ? 'bg-ink' : 'bg-field',
             )}
           >

@@ -9,13 +9,13 @@ import { summariseTargets } from '@/rules/races/raceText';
 import type { RaceTargets } from '@/rules/races/targets';
 import { DARK_PALETTE } from '@/theme/palettes';
 
-import { PaceCardRow } from './PaceCardRow';
+import { CLOCK_COLUMN_WIDTH, PaceCardRow, ROW_PADDING } from './PaceCardRow';
 
 /** The shape of a phone's screen. */
 export const PACE_CARD_SIZE = { width: 1080, height: 2340 };
 
 /** Room for a lock screen's clock above the targets, and for its buttons below them. */
-const LOCK_SCREEN_INSETS = { top: 560, bottom: 270 };
+const LOCK_SCREEN_INSETS = { top: 540, bottom: 270 };
 
 interface Props {
   targets: RaceTargets;
@@ -27,7 +27,7 @@ export function PaceCard({ targets, scale }: Props): ReactNode {
   return (
     <View
       className="flex-1"
-      style={{ backgroundColor: DARK_PALETTE.page, paddingHorizontal: 72 * scale }}
+      style={{ backgroundColor: DARK_PALETTE.card, paddingHorizontal: 72 * scale }}
     >
       <View style={{ height: LOCK_SCREEN_INSETS.top * scale }} />
       <View className="items-center" style={{ marginBottom: 28 * scale }}>
@@ -37,6 +37,15 @@ export function PaceCard({ targets, scale }: Props): ReactNode {
         <CardText font="regular" size={38 * scale} colour={DARK_PALETTE.secondary}>
           {`${DIVISION_NAMES[division]} · ${summariseTargets(targets)}`}
         </CardText>
+      </View>
+      <View className="flex-row justify-end" style={{ paddingHorizontal: ROW_PADDING * scale }}>
+        {['TARGET', 'CLOCK'].map((heading) => (
+          <View key={heading} className="items-end" style={{ width: CLOCK_COLUMN_WIDTH * scale }}>
+            <CardText font="strong" size={28 * scale} tracking={0.12} colour={DARK_PALETTE.quiet}>
+              {heading}
+            </CardText>
+          </View>
+        ))}
       </View>
       {targets.splits.map((split) => (
         <PaceCardRow key={split.segment.id} split={split} format={format} scale={scale} />

@@ -9,6 +9,9 @@ import type { SplitTarget } from '@/rules/races/targets';
 import { DARK_PALETTE } from '@/theme/palettes';
 import type { RaceFormat } from '@/types/race';
 
+export const ROW_PADDING = 24;
+export const CLOCK_COLUMN_WIDTH = 204;
+
 interface Props {
   split: SplitTarget;
   format: RaceFormat;
@@ -17,26 +20,24 @@ interface Props {
 
 export function PaceCardRow({ split, format, scale }: Props): ReactNode {
   const { name, station } = split.segment;
-  const glyphSize = 52 * scale;
   return (
     <View
       className="flex-1 flex-row items-center"
       style={{
-        backgroundColor: station ? DARK_PALETTE.field : undefined,
+        backgroundColor: station ? DARK_PALETTE.panel : undefined,
         borderRadius: 20 * scale,
-        paddingHorizontal: 24 * scale,
-        gap: 20 * scale,
+        paddingHorizontal: ROW_PADDING * scale,
       }}
     >
-      <View style={{ width: glyphSize }}>
+      <View style={{ width: 72 * scale }}>
         {station && (
-          <StationGlyph stationId={station.id} size={glyphSize} colour={DARK_PALETTE.white} />
+          <StationGlyph stationId={station.id} size={52 * scale} colour={DARK_PALETTE.white} />
         )}
       </View>
       <CardText font={station ? 'strong' : 'regular'} size={42 * scale}>
         {name}
       </CardText>
-      <View className="flex-1">
+      <View className="flex-1" style={{ paddingLeft: 20 * scale }}>
         <CardText font="regular" size={34 * scale} colour={DARK_PALETTE.quiet}>
           {formatTargetPace(split, format) ?? ''}
         </CardText>
@@ -44,7 +45,7 @@ export function PaceCardRow({ split, format, scale }: Props): ReactNode {
       <CardText font="mono" size={50 * scale}>
         {formatDuration(split.targetSec)}
       </CardText>
-      <View className="items-end" style={{ width: 184 * scale }}>
+      <View className="items-end" style={{ width: CLOCK_COLUMN_WIDTH * scale }}>
         <CardText font="mono" size={38 * scale} colour={DARK_PALETTE.secondary}>
           {formatDuration(split.clockSec)}
         </CardText>

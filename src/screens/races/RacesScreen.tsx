@@ -21,11 +21,13 @@ import { RaceCard } from './RaceCard';
 import { RaceList } from './RaceList';
 import { StopwatchButton } from './StopwatchButton';
 import { TargetTable } from './TargetTable';
+import { useAddedRace } from './useAddedRace';
 
 export function RacesScreen(): ReactNode {
   const tier = useAppSelector((state) => selectPlan(state).tier);
   const [chosenFormat, setChosenFormat] = useState<RaceFormat | null>(null);
   const [isEditingGoal, setIsEditingGoal] = useState(false);
+  const [addedRace, acknowledgeRace] = useAddedRace();
   const format = chosenFormat ?? tier;
   const targets = useAppSelector((state) => selectRaceTargets(state, format));
 
@@ -51,11 +53,21 @@ export function RacesScreen(): ReactNode {
   );
 
   return (
-    <Screen header={header}>
-      <GoalOffer onGoalSet={setChosenFormat} />
+    // The key resets the scroll position, which brings a new offer into view.
+    <Screen key={addedRace?.id} header={header}>
+      {addedRace && (
+        <GoalOffer
+          race={addedRace}
+          onAccept={() => {
+            setChosenFormat(addedRace.format);
+            acknowledgeRace();
+          }}
+          onDecline={acknowledgeRace}
+        />
+      )}
       <GoalPanel targets={targets} onEdit={() => setIsEditingGoal(true)} />
       {targets.sourceRace ? (
-        <RaceCard race={targets.sourceRace} eyebrow="Targets scaled from" />
+        <RaceCard race={targets.sourceRace} eyebrow="Targets from" />
       ) : (
         <Text tone="secondary">Log a past race to get personalised targets.</Text>
       )}

@@ -14,7 +14,7 @@ export function StopwatchButton({ format }: Props): ReactNode {
   const hasStarted = useAppSelector((state) => selectStopwatch(state) !== null);
   return (
     <Button
-      label={hasStarted ? 'Return to the stopwatch' : 'Time a simulation'}
+      label={hasStarted ? 'Return to stopwatch' : 'Time a simulation'}
       icon="watch"
       variant="secondary"
       onPress={() => router.navigate(`/stopwatch?format=${format}`)}

@@ -26,7 +26,11 @@ export function StopwatchScreen(): ReactNode {
   const finishedLapCount = stopwatch ? countFinishedLaps(stopwatch) : 0;
   const [lap, nextLap] = listLaps(targets).slice(finishedLapCount);
 
-  const header = <BackHeader eyebrow={`${TIER_NAMES[format]} simulation`} title="Stopwatch" />;
+  const header = (
+    <BackHeader eyebrow={`${TIER_NAMES[format]} simulation`} title="Stopwatch">
+      {finishedLapCount > 0 && <UndoButton />}
+    </BackHeader>
+  );
   const footer = (
     <LapButton format={format} hasStarted={stopwatch !== null} lap={lap} nextLap={nextLap} />
   );
@@ -42,7 +46,6 @@ export function StopwatchScreen(): ReactNode {
           ) : (
             <FinishPanel stopwatch={stopwatch} goalSec={targets.goal.totalSec} />
           )}
-          {finishedLapCount > 0 && <UndoButton />}
           {finishedLapCount > 0 && <FinishedSplits stopwatch={stopwatch} targets={targets} />}
           <DestructiveButton
             verb="Discard"

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useAppDispatch } from '@/hooks/store';
 import { useCooldown } from '@/hooks/useCooldown';
 import { MIN_TAP_INTERVAL_MS } from '@/rules/races/stopwatch';
 import { stopwatchTapUndone } from '@/store/slices/stopwatch';
 import { commitAction } from '@/store/thunks/commitAction';
 
+/** Sits in the header: always in view, and far from the main button. */
 export function UndoButton(): ReactNode {
   const dispatch = useAppDispatch();
   const cooldown = useCooldown(MIN_TAP_INTERVAL_MS);
@@ -18,5 +20,15 @@ export function UndoButton(): ReactNode {
     void dispatch(commitAction(stopwatchTapUndone()));
   }
 
-  return <Button label="Undo last tap" icon="rotate-ccw" variant="secondary" onPress={undoTap} />;
+  return (
+    <Touchable
+      label="Undo last tap"
+      onPress={undoTap}
+      className="justify-center rounded-full border border-ink bg-card px-3.5"
+    >
+      <Text variant="bodyStrong" fixedSize={15}>
+        Undo
+      </Text>
+    </Touchable>
+  );
 }
