@@ -12,6 +12,7 @@ import {
 import { reduceCollections } from './reduceCollections';
 import { raceSaved } from './slices/raceResults';
 import { draftEdited } from './slices/sessionDrafts';
+import { stopwatchResultSaved } from './slices/stopwatch';
 
 const FIRST_COMPLETION = SAMPLE_COLLECTIONS.completions[0]!;
 
@@ -50,6 +51,17 @@ describe('reduceCollections', () => {
 
   it('ignores a save that arrives after all data was deleted', () => {
     expect(reduceCollections(EMPTY_COLLECTIONS, raceSaved(SAMPLE_RACE))).toBe(EMPTY_COLLECTIONS);
+  });
+
+  it('saves the result of a stopwatch only once', () => {
+    const saved = reduceCollections(
+      SAMPLE_COLLECTIONS,
+      stopwatchResultSaved({ ...SAMPLE_RACE, id: 'first' }),
+    );
+
+    expect(reduceCollections(saved, stopwatchResultSaved({ ...SAMPLE_RACE, id: 'second' }))).toBe(
+      saved,
+    );
   });
 
   it('keeps the identity of unchanged records, which the journal relies on', () => {

@@ -10,7 +10,7 @@ import { goalTimesSlice } from './slices/goalTimes';
 import { planCreated, planSlice } from './slices/plan';
 import { raceResultsSlice } from './slices/raceResults';
 import { draftEdited, sessionDraftsSlice } from './slices/sessionDrafts';
-import { stopwatchSlice } from './slices/stopwatch';
+import { stopwatchResultSaved, stopwatchSlice } from './slices/stopwatch';
 import { weightEntriesSlice } from './slices/weightEntries';
 
 const reduceSlices = combineSlices(
@@ -25,7 +25,7 @@ const reduceSlices = combineSlices(
 );
 
 /** Detects an action that an earlier commit has made obsolete, as after a double tap. */
-function isObsolete({ plan, completions }: Collections, action: UnknownAction): boolean {
+function isObsolete({ plan, completions, stopwatch }: Collections, action: UnknownAction): boolean {
   if (plan === null) return !planCreated.match(action);
   if (sessionCompleted.match(action)) {
     const { completion } = action.payload;
@@ -44,7 +44,7 @@ function isObsolete({ plan, completions }: Collections, action: UnknownAction): 
         completion.sessionTemplateId === sessionTemplateId,
     );
   }
-  return false;
+  return stopwatchResultSaved.match(action) && stopwatch === null;
 }
 
 export function reduceCollections(collections: Collections, action: UnknownAction): Collections {

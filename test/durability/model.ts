@@ -16,6 +16,7 @@ export interface Model {
   drafts: { key: string; note: string }[];
   races: { id: string; totalSec: number }[];
   goalSec: number | null;
+  stopwatchTapCount: number;
   hasFirstSessionBadge: boolean;
 }
 
@@ -26,6 +27,7 @@ export const EMPTY_MODEL: Model = {
   drafts: [],
   races: [],
   goalSec: null,
+  stopwatchTapCount: 0,
   hasFirstSessionBadge: false,
 };
 
@@ -59,6 +61,7 @@ export function toModel(collections: Collections): Model {
     ),
     races: raceResults.map(({ id, totalSec }) => ({ id, totalSec })),
     goalSec: collections.goalTimes.full,
+    stopwatchTapCount: collections.stopwatch?.tapTimesMs.length ?? 0,
     hasFirstSessionBadge: collections.achievements.some(({ id }) => id === 'first_session'),
   };
 }

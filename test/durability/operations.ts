@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { getSessionTemplate } from '@/data/programme';
 import type { SessionRecord } from '@/rules/session/sessionRecord';
 import { allDataDeleted, completionUndone, cycleStarted } from '@/store/events';
@@ -6,6 +8,7 @@ import { goalTimeSet } from '@/store/slices/goalTimes';
 import { settingsChanged } from '@/store/slices/plan';
 import { raceDeleted, raceSaved } from '@/store/slices/raceResults';
 import { draftEdited } from '@/store/slices/sessionDrafts';
+import { stopwatchResultSaved, stopwatchTapped } from '@/store/slices/stopwatch';
 import { commitAction } from '@/store/thunks/commitAction';
 import { completeSession, editCompletion } from '@/store/thunks/completions';
 import { createPlan } from '@/store/thunks/plan';
@@ -130,6 +133,21 @@ const OPERATION_FACTORIES = {
     save: commitAction(goalTimeSet({ format: 'full', goalSec: 5000 + value })),
     expected: { ...model, goalSec: 5000 + value },
   }),
+  tapStopwatch: (model) => {
+    const timeMs = Date.UTC(2028, 0, 1, 0, model.stopwatchTapCount);
+    return {
+      save: commitAction(stopwatchTapped({ format: 'full', timeMs })),
+      expected: { ...model, stopwatchTapCount: model.stopwatchTapCount + 1 },
+    };
+  },
+  saveStopwatchResult: (model, { value }) => {
+    const race = { id: randomUUID(), totalSec: 5000 + value };
+    const saved = { ...model, races: [...model.races, race], stopwatchTapCount: 0 };
+    return {
+      save: commitAction(stopwatchResultSaved({ ...SAMPLE_RACE, ...race })),
+      expected: model.stopwatchTapCount === 0 ? model : saved,
+    };
+  },
   deleteAllData: () => ({ save: commitAction(allDataDeleted()), expected: EMPTY_MODEL }),
 } satisfies Record<string, OperationFactory>;
 
