@@ -35,8 +35,8 @@ function expectHeading(name: string) {
 describe('a screen that throws while rendering', () => {
   it('is replaced by the error screen, which leads back to Today', async () => {
     breakScreen(SESSION_TITLE);
-    await renderWithPlan();
-    await pressControl('Start');
+    await renderWithPlan('/programme');
+    await pressControl(new RegExp(SESSION_TITLE));
     expectHeading('Something went wrong');
 
     await pressControl('Go to Today');
