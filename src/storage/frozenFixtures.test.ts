@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { launchProcess } from '@test/durability/launchProcess';
 import { loadFromDisk } from '@test/durability/loadFromDisk';
 
-import { SCHEMA_VERSION } from './envelope';
+import { CURRENT_FORMAT_VERSION } from './envelope';
 import format1 from './fixtures/format-1.json';
 import { getStorageKey, ITEM_NAMES } from './keys';
 
@@ -38,7 +38,8 @@ describe.each(FIXTURES)('the fixture of format $version', ({ fixture, sha256 }) 
 });
 
 it('has a fixture of the current format that fills every collection and the journal', () => {
-  const items = FIXTURES.find(({ version }) => version === SCHEMA_VERSION)?.fixture.items ?? {};
+  const items =
+    FIXTURES.find(({ version }) => version === CURRENT_FORMAT_VERSION)?.fixture.items ?? {};
 
   expect(Object.keys(items).sort()).toEqual(ITEM_NAMES.map(getStorageKey).sort());
 });

@@ -1,7 +1,7 @@
 import type { Collections } from '@/types/collections';
 import type { Units } from '@/types/plan';
 
-export interface ModelSession {
+interface ModelSession {
   /** The cycle number and the template id. */
   key: string;
   note: string;

@@ -19,7 +19,7 @@ import { SAMPLE_RACE } from '@dev/scenarios/sampleRace';
 
 import { EMPTY_MODEL, formatSessionKey, type Model, sortDrafts } from './model';
 
-export interface OperationInput {
+interface OperationInput {
   /** From 0 to 3: the session of week 1, the log entry or the race to act on. */
   index: number;
   /** A positive integer from which every entered value is derived. */
@@ -39,7 +39,7 @@ function createRecord(value: number): SessionRecord {
   return { note: `Note ${value}`, weightsKg: { sled_push: value, sled_pull: value / 2 } };
 }
 
-function createSession(key: string, value: number) {
+function createModelSession(key: string, value: number) {
   return { key, note: `Note ${value}`, weightsKg: [value, value / 2] };
 }
 
@@ -62,7 +62,10 @@ const OPERATION_FACTORIES = {
   },
   completeSession: (model, { index, value }) => {
     const template = getSessionTemplate('full', 1, index + 1);
-    const session = createSession(formatSessionKey(model.plan.cycleNumber, template.id), value);
+    const session = createModelSession(
+      formatSessionKey(model.plan.cycleNumber, template.id),
+      value,
+    );
     const completed = {
       ...model,
       sessions: [...model.sessions, session],
@@ -78,7 +81,7 @@ const OPERATION_FACTORIES = {
     const target = model.sessions[index];
     if (!target) return null;
     const sessions = model.sessions.map((session) =>
-      session === target ? createSession(target.key, value) : session,
+      session === target ? createModelSession(target.key, value) : session,
     );
     return {
       save: saveForCompletion(index, (completion) =>
