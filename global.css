@@ -14,3 +14,9 @@ html {
 body {
   background-color: var(--page);
 }
+
+/* Tailwind's reset gives placeholders a grey with too little contrast. */
+input::placeholder,
+textarea::placeholder {
+  color: var(--quiet);
+}

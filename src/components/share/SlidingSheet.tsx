@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Easing } from 'react-native-reanimated';
 
 import { usePalette } from '@/hooks/useColours';
 
@@ -10,7 +11,7 @@ import { SheetHandle } from './SheetHandle';
 import type { SheetProps } from './SheetProps';
 import { useSheetTopInset } from './useSheetTopInset';
 
-const ANIMATION_CONFIG = { duration: 220 };
+const ANIMATION_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
 const CORNER_RADIUS = 24;
 
 export function SlidingSheet({ footer, onClose, children }: SheetProps): ReactNode {

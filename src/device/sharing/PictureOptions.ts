@@ -1,11 +1,6 @@
-/** In pixels. */
-export interface PictureSize {
-  width: number;
-  height: number;
-}
-
 export interface PictureOptions {
   /** Without an extension. */
   fileName: string;
-  size: PictureSize;
+  /** In pixels. */
+  size: { width: number; height: number };
 }

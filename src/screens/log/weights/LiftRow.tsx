@@ -35,12 +35,14 @@ export function LiftRow({ lift, units, isFirst, isSelected, onPress }: Props): R
         <Text variant="bodyStrong" className="shrink grow basis-[4.5rem]">
           {name}
         </Text>
-        <Text variant="caption" tone="secondary">
-          {formatGain(lift, units)}
-        </Text>
-        <Text variant="figure" className="min-w-[4.5rem] text-right">
-          {weight}
-        </Text>
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
+          <Text variant="caption" tone="secondary">
+            {formatGain(lift, units)}
+          </Text>
+          <Text variant="figure" className="min-w-[72px] text-right">
+            {weight}
+          </Text>
+        </View>
       </View>
       <Icon
         name={isSelected ? 'check' : 'chevron-right'}
