@@ -15,7 +15,7 @@ export function WarningPanel({ message, actionLabel, onAction }: Props): ReactNo
   return (
     <View className="rounded-xl bg-page px-3 pt-3">
       <InlineMessage message={message} tone="warning" />
-      <TextButton text={actionLabel} onPress={onAction} className="pl-5" />
+      <TextButton text={actionLabel} onPress={onAction} className="py-3 pl-5" />
     </View>
   );
 }

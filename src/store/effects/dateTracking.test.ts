@@ -1,7 +1,7 @@
 import { buildHistory } from '@dev/scenarios/buildHistory';
-import { completeFirstSession } from '@test/support/storeActions';
 import { createTestServices } from '@test/support/createTestServices';
 import { launchStore } from '@test/support/launchStore';
+import { completeFirstSession } from '@test/support/storeActions';
 import { setTimeZone, TIME_ZONES } from '@test/support/timeZones';
 
 import { selectCyclePosition, selectToday } from '../selectors/progress';

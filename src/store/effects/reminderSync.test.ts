@@ -2,10 +2,10 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { getStorageKey } from '@/storage/keys';
 import { buildHistory, type HistoryOptions } from '@dev/scenarios/buildHistory';
-import { commitAndFlush, completeFirstSession } from '@test/support/storeActions';
 import { createDeferred } from '@test/support/createDeferred';
 import { createTestServices } from '@test/support/createTestServices';
 import { flushPromises, launchStore } from '@test/support/launchStore';
+import { commitAndFlush, completeFirstSession } from '@test/support/storeActions';
 import { setTimeZone } from '@test/support/timeZones';
 
 import { allDataDeleted, completionEdited, completionUndone, cycleStarted } from '../events';
@@ -176,7 +176,7 @@ describe('reminder sync', () => {
     expect(store.getState().notice?.message).toMatch(/Couldn’t update your reminders/);
   });
 
-  it('schedules again on the resume after a failure', async () => {
+  it('recovers from a failure on the next resume', async () => {
     const { store, reminders, clock } = await launchWithReminders();
     jest.spyOn(reminders, 'schedule').mockRejectedValueOnce(new Error('schedule failed.'));
     await commitAndFlush(store, settingsChanged({ reminderTime: '08:00' }));
@@ -185,6 +185,7 @@ describe('reminder sync', () => {
     await flushPromises();
 
     expect(reminders.scheduled).toHaveLength(8);
+    expect(store.getState().notice).toBeNull();
   });
 
   it('leaves reminders untouched while the plan is unreadable', async () => {

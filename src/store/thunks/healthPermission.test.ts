@@ -29,6 +29,16 @@ describe('enableHealthSync', () => {
     },
   );
 
+  it('dismisses the warning about an earlier revocation', async () => {
+    const services = createServices({ healthSync: true });
+    jest.spyOn(services.health, 'getPermission').mockResolvedValueOnce('denied');
+    const store = await launchStore(services);
+
+    await store.dispatch(enableHealthSync());
+
+    expect(store.getState().notice).toBeNull();
+  });
+
   it('keeps sync off when the request throws', async () => {
     const services = createServices({ healthSync: false });
     jest.spyOn(services.health, 'requestPermission').mockRejectedValue(new Error('Timed out.'));

@@ -3,7 +3,7 @@ import { describeHealthProblem, type HealthProblem } from '@/rules/workoutSyncTe
 import { selectCollections } from '../selectors/stored';
 import type { AppThunk } from '../types';
 import { saveSettings } from './settings';
-import { showWarning } from './showWarning';
+import { dismissWarning, showWarning } from './warnings';
 
 /** Requests permission and turns sync on. Resolves to the problem that kept it off, if any. */
 export function enableHealthSync(): AppThunk<Promise<HealthProblem | null>> {
@@ -11,6 +11,9 @@ export function enableHealthSync(): AppThunk<Promise<HealthProblem | null>> {
     const permission = await health.requestPermission().catch(() => 'unreachable' as const);
     if (permission !== 'granted') return permission;
     await dispatch(saveSettings({ healthSync: true }));
+    for (const problem of ['revoked', 'notInstalled'] as const) {
+      dispatch(dismissWarning(describeHealthProblem(problem, health.name)));
+    }
     return null;
   };
 }

@@ -5,7 +5,9 @@ import { selectCycleProgress } from '../selectors/progress';
 import { selectCollections } from '../selectors/stored';
 import { reminderPermissionRead } from '../slices/device';
 import type { AppThunk } from '../types';
-import { showWarning } from './showWarning';
+import { dismissWarning, showWarning } from './warnings';
+
+const RESCHEDULE_WARNING = 'Couldn’t update your reminders. Reopen Sledline to try again.';
 
 export function requestReminderPermission(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { reminders }) => {
@@ -28,6 +30,7 @@ export function subscribeToReminderTaps(listener: ReminderTapListener): AppThunk
 /** Replaces every scheduled reminder. Calls must not overlap. */
 export function rescheduleReminders(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { reminders, clock }) => {
+    dispatch(dismissWarning(RESCHEDULE_WARNING));
     try {
       const permission = await reminders.getPermission();
       dispatch(reminderPermissionRead(permission));
@@ -38,7 +41,7 @@ export function rescheduleReminders(): AppThunk<Promise<void>> {
       const upcoming = listReminders(plan, selectCycleProgress(getState()), clock.getNow());
       if (upcoming.length > 0) await reminders.schedule(upcoming);
     } catch {
-      dispatch(showWarning('Couldn’t update your reminders. Reopen Sledline to try again.'));
+      dispatch(showWarning(RESCHEDULE_WARNING));
     }
   };
 }

@@ -8,7 +8,7 @@ import { healthStatusChanged } from '../slices/completions';
 import type { AppThunk, SaveThunk } from '../types';
 import { commitAction } from './commitAction';
 import { verifyHealthSync } from './healthPermission';
-import { showWarning } from './showWarning';
+import { showWarning } from './warnings';
 
 type WriteResult = 'written' | 'skipped' | 'failed';
 
