@@ -1,14 +1,17 @@
+import type { Page } from '@playwright/test';
+
 import { buildHistory } from '@dev/scenarios/buildHistory';
 
 import { getButton, openApp } from './support/app';
-import {
-  completeNextSession,
-  DEV_PANEL_OPTIONS,
-  getDevPanel,
-  getRadio,
-  getSwitch,
-} from './support/devPanel';
+import { DEV_PANEL_OPTIONS, getDevPanel, getRadio, getSwitch } from './support/devPanel';
 import { expect, test } from './support/fixtures';
+
+/** Starts and ends on Today. */
+async function completeNextSession(page: Page): Promise<void> {
+  await getButton(page, 'Start').click();
+  await getButton(page, 'Complete').click();
+  await getButton(page, 'Done').click();
+}
 
 test.use(DEV_PANEL_OPTIONS);
 

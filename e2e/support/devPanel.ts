@@ -1,7 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { getButton } from './app';
-
 /** The dev entry, in a window wide enough for the panel to be open beside the app. */
 export const DEV_PANEL_OPTIONS = { entry: 'dev', viewport: { width: 820, height: 900 } } as const;
 
@@ -15,11 +13,4 @@ export function getSwitch(page: Page, name: string): Locator {
 
 export function getRadio(page: Page, name: string | RegExp): Locator {
   return page.getByRole('radio', { name, exact: true });
-}
-
-/** Starts and ends on Today. */
-export async function completeNextSession(page: Page): Promise<void> {
-  await getButton(page, 'Start').click();
-  await getButton(page, 'Complete').click();
-  await getButton(page, 'Done').click();
 }

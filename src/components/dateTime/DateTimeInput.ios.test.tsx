@@ -1,9 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { Provider } from 'react-redux';
 
-import { createAppStore } from '@/store/createAppStore';
-import { createTestServices } from '@test/support/createTestServices';
+import { PhoneProviders } from '@test/support/PhoneProviders';
 
 import { DateTimeInput } from './DateTimeInput';
 import type { DateTimeInputProps } from './DateTimeInputProps';
@@ -15,13 +12,9 @@ async function pressButton(name: string) {
 }
 
 async function openPicker(props: Omit<DateTimeInputProps, 'label' | 'onChange'>) {
-  render(
-    <Provider store={createAppStore(createTestServices())}>
-      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-        <DateTimeInput label="When" onChange={onChange} {...props} />
-      </SafeAreaInsetsContext>
-    </Provider>,
-  );
+  render(<DateTimeInput label="When" onChange={onChange} {...props} />, {
+    wrapper: PhoneProviders,
+  });
   await pressButton('When');
   return screen.UNSAFE_getByProps({ display: 'spinner' });
 }
