@@ -11,6 +11,18 @@ export interface OpenAppOptions {
   path?: string;
 }
 
+/** Writes `items` from a page that has the app's origin but does not run the app. */
+export async function seedStorage(
+  page: Page,
+  items: [key: string, value: string][],
+): Promise<void> {
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+    items,
+  );
+}
+
 /** Seeds storage once, so later reloads see only what the app itself has saved. */
 export async function openApp(
   page: Page,
@@ -21,11 +33,7 @@ export async function openApp(
   }: OpenAppOptions = {},
 ): Promise<void> {
   await page.clock.install({ time: now });
-  await page.goto('/metadata.json');
-  await page.evaluate(
-    (items) => items.forEach(([key, value]) => localStorage.setItem(key, value)),
-    encodeCollections(collections),
-  );
+  await seedStorage(page, encodeCollections(collections));
   await page.goto(path);
 }
 
