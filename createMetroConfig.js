@@ -8,7 +8,8 @@ module.exports = function createMetroConfig(projectRoot) {
   config.resolver.assetExts.push('wasm');
   return withNativeWind(config, {
     input: './global.css',
-    inlineRem: 16,
+    // useScaledRem sets the value of rem at run time.
+    inlineRem: false,
     disableTypeScriptGeneration: true,
   });
 };

@@ -11,6 +11,18 @@ function createCssVariables(palette) {
   return mapEntries(palette, ([token, colour]) => [`--${token}`, colour]);
 }
 
+/** A phone scales all text by itself, but a browser scales only `rem` lengths. */
+function toTextLength(pixels) {
+  return process.env.NATIVEWIND_OS === 'web' ? `${pixels / 16}rem` : `${pixels}px`;
+}
+
+function convertScaleToPixels(scale) {
+  return mapEntries(scale, ([step, size]) => [
+    step,
+    size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
+  ]);
+}
+
 module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}', './dev/*.tsx', './dev/panel/*.tsx'],
   presets: [require('nativewind/preset')],
@@ -20,17 +32,18 @@ module.exports = {
       hero: ['40px', '46px'],
       display: ['32px', '39px'],
       title: ['25px', '31px'],
-      heading: ['1.25rem', '1.625rem'],
-      lead: ['1.0625rem', '1.4375rem'],
-      body: ['0.9375rem', '1.3125rem'],
-      caption: ['0.8125rem', '1.125rem'],
-      label: ['0.6875rem', '1rem'],
+      heading: [20, 26].map(toTextLength),
+      lead: [17, 23].map(toTextLength),
+      body: [15, 21].map(toTextLength),
+      caption: [13, 18].map(toTextLength),
+      label: [11, 16].map(toTextLength),
+      // Without a line height, which would push the text of an iOS input off centre.
+      input: toTextLength(16),
+      'input-large': toTextLength(20),
     },
-    // Spacing is in pixels so that a browser's text size scales only text, as a phone's does.
-    spacing: mapEntries(defaultTheme.spacing, ([step, size]) => [
-      step,
-      size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
-    ]),
+    // In pixels, which leaves `rem` for the lengths that must grow with the text.
+    spacing: convertScaleToPixels(defaultTheme.spacing),
+    borderRadius: convertScaleToPixels(defaultTheme.borderRadius),
     extend: {
       // `white` stays a literal so that opacity modifiers such as `bg-white/20` work.
       colors: {

@@ -2,11 +2,12 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { KeyboardProvider } from '@/components/keyboard/KeyboardProvider';
+import { KeyboardProvider } from '@/components/keyboard/keyboardController';
 import type { Services } from '@/device/services';
 import { ClockContext } from '@/hooks/useClock';
 import { IsDarkSchemeContext } from '@/hooks/useColours';
 import { IsMotionReducedContext, useSystemReducedMotion } from '@/hooks/useMotionDuration';
+import { useScaledRem } from '@/hooks/useScaledRem';
 import { createAppStore } from '@/store/createAppStore';
 import { startEffects } from '@/store/effects/startEffects';
 
@@ -20,6 +21,7 @@ export function AppProviders({ services, children }: Props): ReactNode {
   const isDarkScheme = useColorScheme() === 'dark';
   const isMotionReduced = useSystemReducedMotion();
 
+  useScaledRem();
   useEffect(() => store.dispatch(startEffects()), [store]);
 
   return (

@@ -5,7 +5,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Section } from '@/components/Section';
 import type { Services } from '@/device/services';
 import { toLocalDate } from '@/rules/calendar';
-import { COLLECTION_NAMES } from '@/storage/keys';
+import { ITEM_NAMES } from '@/storage/keys';
 import { Repository } from '@/storage/Repository';
 
 import { type Scenario, SCENARIOS } from '../scenarios/scenarios';
@@ -19,7 +19,7 @@ export function ScenarioControls({ services: { storage, clock }, onRelaunch }: P
   async function loadScenario(scenario: Scenario): Promise<void> {
     const repository = new Repository(storage);
     await storage.runExclusive(async () => {
-      await repository.removeItems([...COLLECTION_NAMES, 'journal']);
+      await repository.removeItems(ITEM_NAMES);
       await repository.updateCollections(() => scenario.build(toLocalDate(clock.getNow())));
     });
     onRelaunch();

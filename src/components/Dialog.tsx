@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAvoidingView } from './keyboard/keyboardController';
 import { NoticeBanner } from './NoticeBanner';
 import { Text } from './Text';
 
@@ -23,7 +24,8 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
+      <View className="absolute inset-0 bg-black/50" />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className="flex-1 items-center justify-center p-4"
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}

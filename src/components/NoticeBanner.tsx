@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { noticeDismissed } from '@/store/slices/notice';
@@ -9,10 +9,10 @@ import { IconButton } from './IconButton';
 import { InlineMessage } from './InlineMessage';
 
 interface Props {
-  className?: string;
+  style?: ViewStyle;
 }
 
-export function NoticeBanner({ className }: Props): ReactNode {
+export function NoticeBanner({ style }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const notice = useAppSelector((state) => state.notice);
   if (notice === null) return null;
@@ -23,8 +23,8 @@ export function NoticeBanner({ className }: Props): ReactNode {
       className={clsx(
         'flex-row items-center justify-between rounded-xl border bg-card py-1 pl-3',
         isFailure ? 'border-danger' : 'border-warning',
-        className,
       )}
+      style={style}
     >
       <InlineMessage message={notice.message} tone={isFailure ? 'danger' : 'warning'} />
       <IconButton

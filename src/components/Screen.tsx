@@ -8,6 +8,7 @@ import { NoticeBanner } from './NoticeBanner';
 const CONTENT_STYLE = { flexGrow: 1, gap: 14, paddingHorizontal: 16 };
 const CONTENT_BOTTOM_PADDING = 24;
 const FOOTER_BOTTOM_PADDING = 12;
+const NOTICE_MARGIN = 12;
 
 interface Props {
   /** Stays in view above the content. */
@@ -21,11 +22,12 @@ interface Props {
 
 export function Screen({ header, footer, isScrollable = true, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const paddingBottom = CONTENT_BOTTOM_PADDING + (footer ? 0 : insets.bottom);
+  const bottomInset = footer ? 0 : insets.bottom;
+  const paddingBottom = CONTENT_BOTTOM_PADDING + bottomInset;
 
   const bottomBar = (
     <>
-      <NoticeBanner className="mx-4 my-2" />
+      <NoticeBanner style={{ margin: NOTICE_MARGIN, marginBottom: NOTICE_MARGIN + bottomInset }} />
       {footer !== undefined && (
         <View
           className="gap-2 border-t border-border bg-card px-4 pt-3"

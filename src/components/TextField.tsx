@@ -27,7 +27,7 @@ export function TextField({
         placeholderTextColor={palette.quiet}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={clsx(
-          'rounded-xl border bg-field px-3.5 py-3 font-regular text-body text-ink',
+          'rounded-xl border bg-field px-3.5 py-3 font-regular text-input text-ink',
           error ? 'border-danger' : 'border-field',
           inputProps.multiline ? 'min-h-24' : 'min-h-12',
           className,

@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
+import { getSpaceKeyProps } from './keyboard/getSpaceKeyProps';
+
 interface Props extends Omit<PressableProps, 'role' | 'aria-label'> {
   role?: 'button' | 'link' | 'radio' | 'checkbox' | 'switch' | 'tab';
   /** The accessible name. */
@@ -19,6 +21,7 @@ export function Touchable({ role = 'button', label, className, ...props }: Props
         props.disabled && 'opacity-40',
         className,
       )}
+      {...getSpaceKeyProps(role)}
       {...props}
     />
   );

@@ -62,7 +62,7 @@ export function WeightField({ movement, units, value, onChange, children, ref }:
             placeholderTextColor={palette.quiet}
             value={getWeightInputText(value, units)}
             onChangeText={(text) => onChange({ kind: 'typed', text, units })}
-            className="min-h-11 w-[4.5rem] min-w-11 shrink grow rounded-lg p-0 font-mono text-[1.25rem] text-ink"
+            className="min-h-11 w-[4.5rem] min-w-11 shrink grow rounded-lg p-0 font-mono text-input-large text-ink"
             style={{ textAlign: 'right' }}
           />
           <Text variant="caption" tone="secondary" className="grow pl-1.5">

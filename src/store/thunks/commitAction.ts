@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { ValueTooLargeError } from '@/storage/errors';
+import { UnreadableDataError, ValueTooLargeError } from '@/storage/errors';
 
 import { reduceCollections } from '../reduceCollections';
 import { noticeShown } from '../slices/notice';
@@ -9,6 +9,9 @@ import type { SaveThunk } from '../types';
 import { unlockAchievements } from '../unlockAchievements';
 
 function describeSaveError(error: unknown): string {
+  if (error instanceof UnreadableDataError) {
+    return 'Couldn’t save, because your stored data can’t be read. Reopen Sledline to recover it.';
+  }
   if (!(error instanceof ValueTooLargeError)) {
     return 'Couldn’t save. Your device may be out of space. Free some up, then try again.';
   }

@@ -1,0 +1,2 @@
+/** A browser scales `rem` with its text size by itself. */
+export function useScaledRem(): void {}
