@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { usePalette } from '@/hooks/useColours';
 import { useTextScaledWidth } from '@/hooks/useTextScaledWidth';
 
 const MIN_WIDTH = 96;
@@ -15,6 +16,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 }
 
 export function DurationInput({ label, isInvalid, size, ...inputProps }: Props): ReactNode {
+  const palette = usePalette();
   const minWidth = useTextScaledWidth(MIN_WIDTH);
   return (
     <TextInput
@@ -28,8 +30,9 @@ export function DurationInput({ label, isInvalid, size, ...inputProps }: Props):
       // react-native-web does not read `submitBehavior`.
       blurOnSubmit={false}
       placeholder={size === 'large' ? 'h:mm:ss' : 'm:ss'}
+      placeholderTextColor={palette.quiet}
       className={clsx(
-        'rounded-xl border bg-field py-1 font-mono text-ink placeholder:text-quiet',
+        'rounded-xl border bg-field py-1 font-mono text-ink',
         size === 'large' ? 'min-h-14 text-[1.5625rem]' : 'min-h-11 w-[6rem] text-[1.0625rem]',
         isInvalid ? 'border-danger' : 'border-field',
       )}

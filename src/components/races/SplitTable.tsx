@@ -22,11 +22,13 @@ export function SplitTable({ label, headings, legend, children }: Props): ReactN
     <Card variant="rows" className="pb-1">
       <View aria-hidden className="flex-row flex-wrap justify-end gap-x-2 pb-2 pt-3.5">
         {legend}
-        {headings.map((heading) => (
-          <Text key={heading} variant="label" tone="quiet" className={FIGURE_COLUMN_CLASSES}>
-            {heading}
-          </Text>
-        ))}
+        <View className="flex-row gap-x-2">
+          {headings.map((heading) => (
+            <Text key={heading} variant="label" tone="quiet" className={FIGURE_COLUMN_CLASSES}>
+              {heading}
+            </Text>
+          ))}
+        </View>
       </View>
       <View role="list" aria-label={label}>
         {children}
