@@ -40,6 +40,7 @@ module.exports = {
       // Without a line height, which would push the text of an iOS input off centre.
       input: toTextLength(16),
       'input-large': toTextLength(20),
+      'input-hero': toTextLength(25),
     },
     // In pixels, which leaves `rem` for the lengths that must grow with the text.
     spacing: convertScaleToPixels(defaultTheme.spacing),

@@ -65,7 +65,12 @@ export function SegmentedControl<Value extends string>({
           onPress={() => onChange(option.value)}
           className="flex-1 items-center justify-center p-1"
         >
-          <Text variant="bodyStrong" tone={option.value === value ? 'ink' : 'secondary'}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            tone={option.value === value ? 'ink' : 'secondary'}
+          >
             {option.label}
           </Text>
         </Touchable>

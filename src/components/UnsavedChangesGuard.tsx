@@ -2,6 +2,8 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 
+import { useBrowserExitGuard } from '@/hooks/useBrowserExitGuard';
+
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface Props {
@@ -14,6 +16,7 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: Props): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  useBrowserExitGuard(hasUnsavedChanges);
 
   if (blockedAction === null) return null;
   return (

@@ -3,9 +3,6 @@ import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/hooks/useColours';
-import { useTextScaledWidth } from '@/hooks/useTextScaledWidth';
-
-const MIN_WIDTH = 96;
 
 interface Props extends Omit<TextInputProps, 'style'> {
   /** The accessible name. */
@@ -17,7 +14,6 @@ interface Props extends Omit<TextInputProps, 'style'> {
 
 export function DurationInput({ label, isInvalid, size, ...inputProps }: Props): ReactNode {
   const palette = usePalette();
-  const minWidth = useTextScaledWidth(MIN_WIDTH);
   return (
     <TextInput
       aria-label={label}
@@ -33,10 +29,10 @@ export function DurationInput({ label, isInvalid, size, ...inputProps }: Props):
       placeholderTextColor={palette.quiet}
       className={clsx(
         'rounded-xl border bg-field py-1 font-mono text-ink',
-        size === 'large' ? 'min-h-14 text-[1.5625rem]' : 'min-h-11 w-[6rem] text-[1.0625rem]',
+        size === 'large' ? 'min-h-14 text-input-hero' : 'min-h-11 w-[6rem] text-input',
         isInvalid ? 'border-danger' : 'border-field',
       )}
-      style={{ minWidth, textAlign: 'center' }}
+      style={{ textAlign: 'center' }}
       {...inputProps}
     />
   );

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTextScaledWidth } from '@/hooks/useTextScaledWidth';
 import { findSegment, getTimeName } from '@/rules/races/segments';
 import type { SplitId } from '@/types/race';
 
@@ -9,8 +8,6 @@ import { Icon } from '../Icon';
 import { StationGlyph } from '../StationGlyph';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
-
-const MIN_WIDTH = 112;
 
 interface Props {
   id: SplitId;
@@ -21,10 +18,9 @@ interface Props {
 
 /** The start of a row that wraps: it fills the row, and pushes figures below it in large text. */
 export const SplitLabel = memo(function SplitLabel({ id, detail, tag }: Props): ReactNode {
-  const minWidth = useTextScaledWidth(MIN_WIDTH);
   const station = findSegment(id)?.station;
   return (
-    <View className="shrink grow basis-[7rem] flex-row items-center gap-2" style={{ minWidth }}>
+    <View className="min-w-[7rem] shrink grow basis-[7rem] flex-row items-center gap-2">
       <View className="w-[22px] items-center">
         {station && <StationGlyph stationId={station.id} />}
         {id === 'transitions' && <Icon name="repeat" size={17} tone="secondary" />}

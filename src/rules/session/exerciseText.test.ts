@@ -1,5 +1,5 @@
 import { getMovement } from '@/data/movements';
-import { createExercise } from '@test/support/createExercise';
+import { buildExercise } from '@test/support/buildExercise';
 
 import { describeRaceLoad, formatDose, formatRunPace } from './exerciseText';
 
@@ -13,7 +13,7 @@ describe('formatDose', () => {
     ['walk', { durationSec: 180 }, '3 min'],
     ['walk', { sets: 2, durationSec: 45 }, '2 × 45 s'],
   ])('formats %s with %j as %s', (movementId, dose, expectedText) => {
-    expect(formatDose(createExercise(movementId, dose))).toBe(expectedText);
+    expect(formatDose(buildExercise(movementId, dose))).toBe(expectedText);
   });
 });
 

@@ -1,4 +1,4 @@
-import { createExercise } from '@test/support/createExercise';
+import { buildExercise } from '@test/support/buildExercise';
 
 import { formatRaceWeight, getRaceWeightKg, getSuggestedWeightKg } from './raceLoads';
 import { toDisplayWeight } from './units';
@@ -29,7 +29,7 @@ describe('getSuggestedWeightKg', () => {
     ['wall_balls', 'kg', 4],
     ['wall_balls', 'lb', 8],
   ] as const)('rounds 60%% of the %s in %s to %d', (movementId, units, expectedWeight) => {
-    const exercise = createExercise(movementId, { loadPercent: 60 });
+    const exercise = buildExercise(movementId, { loadPercent: 60 });
 
     const weightKg = getSuggestedWeightKg(exercise, { division: 'open_m', units });
 
@@ -37,14 +37,14 @@ describe('getSuggestedWeightKg', () => {
   });
 
   it('returns the exact race weight at 100%', () => {
-    const exercise = createExercise('sled_push', { loadPercent: 100 });
+    const exercise = buildExercise('sled_push', { loadPercent: 100 });
 
     expect(getSuggestedWeightKg(exercise, { division: 'open_m', units: 'lb' })).toBe(152);
   });
 
   it('returns null for a lift that is prescribed by effort', () => {
     expect(
-      getSuggestedWeightKg(createExercise('back_squat'), { division: 'open_m', units: 'kg' }),
+      getSuggestedWeightKg(buildExercise('back_squat'), { division: 'open_m', units: 'kg' }),
     ).toBeNull();
   });
 });

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { UnlockToast } from '@/components/achievements/UnlockToast';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabHeader } from '@/components/TabHeader';
@@ -20,25 +19,22 @@ export function LogScreen(): ReactNode {
   const [view, setView] = useState<'sessions' | 'weights'>('sessions');
 
   return (
-    <>
-      <Screen
-        isScrollable={false}
-        header={
-          <>
-            <TabHeader eyebrow={totalsText} title="Log" />
-            <SegmentedControl
-              role="tab"
-              label="Log view"
-              options={VIEW_OPTIONS}
-              value={view}
-              onChange={setView}
-            />
-          </>
-        }
-      >
-        {view === 'sessions' ? <SessionsView /> : <WeightsView />}
-      </Screen>
-      <UnlockToast />
-    </>
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <TabHeader eyebrow={totalsText} title="Log" />
+          <SegmentedControl
+            role="tab"
+            label="Log view"
+            options={VIEW_OPTIONS}
+            value={view}
+            onChange={setView}
+          />
+        </>
+      }
+    >
+      {view === 'sessions' ? <SessionsView /> : <WeightsView />}
+    </Screen>
   );
 }

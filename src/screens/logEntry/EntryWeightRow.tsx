@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { type TextInput, View } from 'react-native';
 
-import { LiftGlyph } from '@/components/LiftGlyph';
+import { MovementGlyph } from '@/components/MovementGlyph';
 import { Text } from '@/components/Text';
 import { WeightField } from '@/components/WeightField';
 import { findMovement } from '@/data/movements';
@@ -26,7 +26,7 @@ export function EntryWeightRow({ exerciseId, colour, ...fieldProps }: Props): Re
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-2">
-        <LiftGlyph exerciseId={exerciseId} colour={colour} />
+        <MovementGlyph movementId={exerciseId} colour={colour} />
         <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text variant="bodyStrong" className="shrink">
             {name}

@@ -7,7 +7,6 @@ import { Screen } from '@/components/Screen';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useBrowserExitGuard } from '@/hooks/useBrowserExitGuard';
 import { useFieldFocus } from '@/hooks/useFieldFocus';
 import {
   buildRaceFields,
@@ -57,8 +56,6 @@ export function RaceForm({
   const nameError = getEventNameError(details.eventName);
   const dateError = getRaceDateError(details.date, today);
   const isChanged = timeFields.isChanged || !shallowEqual(details, initialDetails);
-  const hasUnsavedChanges = isChanged && !isSaved;
-  useBrowserExitGuard(hasUnsavedChanges);
 
   useEffect(() => {
     if (isSaved) navigateBack();
@@ -96,7 +93,7 @@ export function RaceForm({
       />
       <TotalField fields={timeFields} />
       <SplitFields fields={timeFields} mismatch={splitSum.mismatch} />
-      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <UnsavedChangesGuard hasUnsavedChanges={isChanged && !isSaved} />
     </Screen>
   );
 }

@@ -7,12 +7,9 @@ import { CARD_CLASSES } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useTextScaledWidth } from '@/hooks/useTextScaledWidth';
 import { formatDuration } from '@/rules/durationFormats';
 import { formatRaceSubtitle, getRaceName } from '@/rules/races/raceText';
 import type { RaceResult } from '@/types/race';
-
-const MIN_NAME_WIDTH = 112;
 
 interface Props {
   race: RaceResult;
@@ -20,7 +17,6 @@ interface Props {
 }
 
 export function RaceCard({ race, eyebrow }: Props): ReactNode {
-  const minWidth = useTextScaledWidth(MIN_NAME_WIDTH);
   const name = getRaceName(race);
   const subtitle = formatRaceSubtitle(race);
   const total = formatDuration(race.totalSec);
@@ -32,7 +28,7 @@ export function RaceCard({ race, eyebrow }: Props): ReactNode {
       className={clsx(CARD_CLASSES, 'flex-row items-center gap-2 py-3')}
     >
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="shrink grow basis-[7rem]" style={{ minWidth }}>
+        <View className="min-w-[7rem] shrink grow basis-[7rem]">
           {eyebrow !== undefined && (
             <Text variant="label" tone="quiet">
               {eyebrow}

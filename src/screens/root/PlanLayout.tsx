@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
+import { UnlockToast } from '@/components/achievements/UnlockToast';
 import { openSession } from '@/hooks/openSession';
 import { useAppDispatch } from '@/hooks/store';
 import { subscribeToReminderTaps } from '@/store/thunks/reminders';
@@ -10,9 +11,15 @@ import { useStackOptions } from './useStackOptions';
 /** Holds every screen that needs a plan. */
 export function PlanLayout(): ReactNode {
   const dispatch = useAppDispatch();
+  const stackOptions = useStackOptions();
 
   // Subscribing here makes a tap that launched the app wait until its route exists.
   useEffect(() => dispatch(subscribeToReminderTaps(openSession)), [dispatch]);
 
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <>
+      <Stack screenOptions={stackOptions} />
+      <UnlockToast />
+    </>
+  );
 }

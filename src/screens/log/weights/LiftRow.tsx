@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { LiftGlyph } from '@/components/LiftGlyph';
+import { MovementGlyph } from '@/components/MovementGlyph';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getExerciseName } from '@/rules/log/entryText';
@@ -30,7 +30,7 @@ export function LiftRow({ lift, units, isFirst, isSelected, onPress }: Props): R
       onPress={onPress}
       className={clsx('flex-row items-center gap-2.5 py-3.5', !isFirst && 'border-t border-border')}
     >
-      <LiftGlyph exerciseId={lift.exerciseId} />
+      <MovementGlyph movementId={lift.exerciseId} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <Text variant="bodyStrong" className="shrink grow basis-[4.5rem]">
           {name}

@@ -18,7 +18,7 @@ export function MovementTile({ movement }: Props): ReactNode {
       className="h-10 w-10 items-center justify-center rounded-xl"
       style={{ backgroundColor: tint }}
     >
-      <MovementGlyph movement={movement} colour={accent} />
+      <MovementGlyph movementId={movement.id} colour={accent} />
     </View>
   );
 }
