@@ -1,25 +1,15 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
-import { Modal, PixelRatio, View } from 'react-native';
+import { Modal, PixelRatio } from 'react-native';
 
-import { PictureExport } from '@/components/share/PictureExport';
 import { buildHistory } from '@dev/scenarios/buildHistory';
 import { createTestServices } from '@test/support/createTestServices';
-import { advanceTime, pressControl, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
+import { getPictureView, layOutPicture } from '@test/support/sharedPicture';
 
 async function completeFirstSession() {
   await renderApp(createTestServices({ collections: buildHistory() }), '/session/full-w01-d1');
   await pressControl('Complete');
-}
-
-function getPictureView() {
-  return screen.UNSAFE_getByType(PictureExport).findByType(View);
-}
-
-/** Jest performs no layout, and the capture waits for it. */
-async function layOutPicture() {
-  fireEvent(getPictureView(), 'layout');
-  await advanceTime();
 }
 
 describe('the share sheet', () => {

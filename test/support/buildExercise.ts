@@ -1,7 +1,7 @@
 import { getMovement } from '@/data/movements';
 import type { Exercise } from '@/types/programme';
 
-export function createExercise(movementId: string, dose: Partial<Exercise> = {}): Exercise {
+export function buildExercise(movementId: string, dose: Partial<Exercise> = {}): Exercise {
   return {
     ...getMovement(movementId),
     sets: 1,
