@@ -41,12 +41,6 @@ async function expectMarker(page: Page, week: number, weight: number) {
   await expect.poll(() => readChartColour(page, week, weight)).toBe(getBlockForWeek(week).colour);
 }
 
-// Chromium's software renderer logs performance warnings for any WebGL canvas.
-test.afterEach(({ pageProblems }) => {
-  const appProblems = pageProblems.filter((problem) => !problem.includes('GL Driver Message'));
-  pageProblems.splice(0, pageProblems.length, ...appProblems);
-});
-
 const CHART_CASES: Record<string, Record<number, number>> = {
   'a point in each block': { 1: 60, 5: 70, 8: 90, 12: 80 },
   'a single point': { 3: 60 },

@@ -4,6 +4,9 @@ import { serveExport } from '../../scripts/serveExport';
 
 const EXPORT_DIRECTORIES = { production: 'dist', dev: 'dev/dist' };
 
+/** Chromium logs this for any WebGL canvas on a machine without a GPU. */
+const SOFTWARE_RENDERER_WARNING = 'GL Driver Message';
+
 interface Fixtures {
   /** Set with `test.use({ entry: 'dev' })` to run against the stand-ins. */
   entry: keyof typeof EXPORT_DIRECTORIES;
@@ -25,7 +28,10 @@ export const test = base.extend<Fixtures>({
       const problems: string[] = [];
       context.on('weberror', (webError) => problems.push(String(webError.error())));
       context.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type())) problems.push(message.text());
+        const isProblem = ['error', 'warning'].includes(message.type());
+        if (isProblem && !message.text().includes(SOFTWARE_RENDERER_WARNING)) {
+          problems.push(message.text());
+        }
       });
       context.on('request', (request) => {
         const url = new URL(request.url());
