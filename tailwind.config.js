@@ -16,6 +16,13 @@ function toTextLength(pixels) {
   return process.env.NATIVEWIND_OS === 'web' ? `${pixels / 16}rem` : `${pixels}px`;
 }
 
+/** Android caps a title's font size at `maxFontSizeMultiplier`, but not an explicit line height. */
+function toTitleSize(fontSize, lineHeight) {
+  return process.env.NATIVEWIND_OS === 'android'
+    ? `${fontSize}px`
+    : [`${fontSize}px`, `${lineHeight}px`];
+}
+
 function convertScaleToPixels(scale) {
   return mapEntries(scale, ([step, size]) => [
     step,
@@ -29,9 +36,9 @@ module.exports = {
   theme: {
     fontFamily: FONT_FAMILIES,
     fontSize: {
-      hero: ['40px', '46px'],
-      display: ['32px', '39px'],
-      title: ['25px', '31px'],
+      hero: toTitleSize(40, 46),
+      display: toTitleSize(32, 39),
+      title: toTitleSize(25, 31),
       heading: [20, 26].map(toTextLength),
       lead: [17, 23].map(toTextLength),
       body: [15, 21].map(toTextLength),

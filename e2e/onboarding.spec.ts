@@ -60,3 +60,11 @@ test('every choice is saved in the plan', async ({ page }) => {
     .poll(() => readCollection(page, 'plan'))
     .toMatchObject({ units: 'lb', division: 'pro_m', trainingDays: [0, 1, 2, 4] });
 });
+
+test('a double tap on Continue does not skip the choices', async ({ page }) => {
+  await getButton(page, 'Continue').dblclick({ delay: 40 });
+
+  await getButton(page, 'Start today').click();
+
+  expect(await readCollection(page, 'plan')).toBeNull();
+});

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildHistory } from '@dev/scenarios/buildHistory';
 import { EVEN_LAPS_SEC } from '@test/races/buildStopwatch';
 
-import { getButton, getField, openApp, readCollection } from './support/app';
+import { getButton, getField, openApp, openTab, readCollection } from './support/app';
 import { expect, test } from './support/fixtures';
 
 /** Moves the time without running timers, as on a locked phone. */
@@ -101,4 +101,17 @@ test('discards an attempt after asking', async ({ page }) => {
   await getButton(page, 'Discard').click();
 
   await expect(getButton(page, 'Start Run 1')).toBeVisible();
+});
+
+test('a saved simulation offers a goal when Races is first opened', async ({ page }) => {
+  for (const lapSec of EVEN_LAPS_SEC) await finishLap(page, lapSec);
+  await advanceClock(page, 60);
+  await getButton(page, 'Review and save').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Complete').waitFor();
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Races');
+
+  await expect(page.getByRole('heading', { name: /goal/i })).toBeVisible();
 });

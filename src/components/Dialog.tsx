@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView } from './keyboard/keyboardController';
 import { NoticeBanner } from './NoticeBanner';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Props {
@@ -17,13 +18,7 @@ interface Props {
 export function Dialog({ title, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <View className="absolute inset-0 bg-black/50" />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
@@ -41,6 +36,6 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

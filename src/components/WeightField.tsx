@@ -14,6 +14,7 @@ import type { WeightInput } from '@/types/sessionDraft';
 
 import { IconButton } from './IconButton';
 import { InlineMessage } from './InlineMessage';
+import { getInputAlignment } from './keyboard/getInputAlignment';
 import { Text } from './Text';
 
 interface Props {
@@ -63,7 +64,7 @@ export function WeightField({ movement, units, value, onChange, children, ref }:
             value={getWeightInputText(value, units)}
             onChangeText={(text) => onChange({ kind: 'typed', text, units })}
             className="min-h-11 w-[4.5rem] min-w-11 shrink grow rounded-lg p-0 font-mono text-input-large text-ink"
-            style={{ textAlign: 'right' }}
+            style={getInputAlignment('right')}
           />
           <Text variant="caption" tone="secondary" className="grow pl-1.5">
             {units}

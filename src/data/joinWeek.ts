@@ -5,7 +5,7 @@ import { getDefaultEffort, getMovement } from './movements';
 import type { ExerciseRecord, SessionRecord, WeekRecord, WorkItemRecord } from './records';
 import techniqueLapJson from './techniqueLap.json';
 
-type SessionPosition = Pick<SessionTemplate, 'tier' | 'week' | 'dayIndex'>;
+type TemplateKey = Pick<SessionTemplate, 'tier' | 'week' | 'dayIndex'>;
 
 /** Joins a week file with the movement catalogue and fills in the omitted defaults. */
 export function joinWeek(tier: Tier, { week, focus, sessions }: WeekRecord): ProgrammeWeek {
@@ -18,7 +18,7 @@ export function joinWeek(tier: Tier, { week, focus, sessions }: WeekRecord): Pro
   };
 }
 
-function joinSession(record: SessionRecord, position: SessionPosition): SessionTemplate {
+function joinSession(record: SessionRecord, position: TemplateKey): SessionTemplate {
   const mainWork = record.mainWork.map(joinWorkItem);
   const exercises = mainWork.flatMap((item) =>
     item.kind === 'circuit' ? item.exercises : [item.exercise],

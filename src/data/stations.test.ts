@@ -1,4 +1,4 @@
-import { getStation, RULEBOOK_SEASON, STATIONS } from './stations';
+import { findStation, RULEBOOK_SEASON, STATIONS } from './stations';
 
 describe('the stations', () => {
   it('name the rulebook season', () => {
@@ -33,11 +33,11 @@ describe('the stations', () => {
     ['sandbag_lunges', { open_w: 10, open_m: 20, pro_w: 20, pro_m: 30 }],
     ['wall_balls', { open_w: 4, open_m: 6, pro_w: 6, pro_m: 9 }],
   ] as const)('have the rulebook weights for %s', (id, expectedWeightsKg) => {
-    expect(getStation(id).weightsKg).toEqual(expectedWeightsKg);
+    expect(findStation(id)?.weightsKg).toEqual(expectedWeightsKg);
   });
 
   it.each(['ski_erg', 'burpee_broad_jumps', 'row'] as const)('have no weights for %s', (id) => {
-    expect(getStation(id).weightsKg).toBeNull();
+    expect(findStation(id)?.weightsKg).toBeNull();
   });
 
   it('have target heights for wall balls only', () => {

@@ -1,4 +1,4 @@
-import type { Station, StationId } from '@/types/programme';
+import type { Station } from '@/types/programme';
 
 import stationsJson from './stations.json';
 
@@ -7,10 +7,7 @@ export const RULEBOOK_SEASON = stationsJson.rulebookSeason;
 /** The stations in race order. */
 export const STATIONS = stationsJson.stations as Station[];
 
-export function getStation(id: StationId): Station {
-  const station = STATIONS.find((candidate) => candidate.id === id);
-  if (!station) {
-    throw new Error(`Unknown station id "${id}"`);
-  }
-  return station;
+/** A station's own movement has the station's id, so `id` can be a movement id. */
+export function findStation(id: string): Station | undefined {
+  return STATIONS.find((station) => station.id === id);
 }

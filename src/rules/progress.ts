@@ -44,21 +44,18 @@ export function findCompletion(
   return progress.get(getSessionIndex(position));
 }
 
-export function listCompletionsInWeeks(
+export function countCompletions(
   progress: CycleProgress,
-  [firstWeek, lastWeek]: Block['weeks'],
-): Completion[] {
-  return [...progress.values()].filter(({ week }) => week >= firstWeek && week <= lastWeek);
-}
-
-export function isWeekComplete(progress: CycleProgress, week: number): boolean {
-  return listCompletionsInWeeks(progress, [week, week]).length === SESSIONS_PER_WEEK;
+  firstWeek: number,
+  lastWeek = firstWeek,
+): number {
+  return [...progress.values()].filter(({ week }) => week >= firstWeek && week <= lastWeek).length;
 }
 
 export function getBlockProgress(progress: CycleProgress, block: Block): BlockProgress {
   const [firstWeek, lastWeek] = block.weeks;
   const totalCount = (lastWeek - firstWeek + 1) * SESSIONS_PER_WEEK;
-  const completedCount = listCompletionsInWeeks(progress, block.weeks).length;
+  const completedCount = countCompletions(progress, firstWeek, lastWeek);
   return {
     block,
     completedCount,

@@ -23,7 +23,7 @@ export interface ScheduledSession extends SessionPosition {
 
 export const WEEK_NUMBERS = Array.from({ length: WEEKS_PER_CYCLE }, (_, index) => index + 1);
 
-export function isWeekUnlocked(position: CyclePosition, week: number): boolean {
+function isWeekUnlocked(position: CyclePosition, week: number): boolean {
   return position.status !== 'notStarted' && week <= position.week;
 }
 

@@ -37,6 +37,10 @@ describe('summariseWeeks', () => {
     expect(summariseWeeks(logEntries, 1, [2, 2]).gains).toMatchObject([{ fromKg: 110, toKg: 120 }]);
   });
 
+  it('lists no gain for the few grams between 335 lb and 152 kg', () => {
+    expect(summariseWeeks(buildSledPushLog([151.95, 152]), 1, [1, 1]).gains).toEqual([]);
+  });
+
   it('lists no gain for a lift that became lighter', () => {
     expect(summariseWeeks(buildSledPushLog([90, 80]), 1, [1, 1]).gains).toEqual([]);
   });

@@ -5,6 +5,7 @@ import type { Block, Exercise, Movement } from '@/types/programme';
 
 import type { LogEntry } from './logEntries';
 import { sumValues } from './numbers';
+import { isHeavier } from './weights/units';
 
 export interface WeightGain {
   movement: Movement;
@@ -55,7 +56,7 @@ function listGains(
       const movement = findMovement(exerciseId);
       const fromKg = Math.max(...(earlierWeightsKg.get(exerciseId) ?? newestFirstKg.slice(-1)));
       const toKg = Math.max(...newestFirstKg);
-      return movement && toKg > fromKg ? [{ movement, fromKg, toKg }] : [];
+      return movement && isHeavier(toKg, fromKg) ? [{ movement, fromKg, toKg }] : [];
     })
     .sort((a, b) => b.toKg - b.fromKg - (a.toKg - a.fromKg));
 }

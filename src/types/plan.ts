@@ -11,7 +11,7 @@ export const unitsSchema = v.picklist(['kg', 'lb']);
 export const divisionSchema = v.picklist(['open_w', 'open_m', 'pro_w', 'pro_m']);
 
 /** Weekdays are numbered as in `Date#getDay`: 0 is Sunday. */
-export const trainingDaysSchema = v.pipe(
+const trainingDaysSchema = v.pipe(
   v.array(v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(6))),
   v.length(SESSIONS_PER_WEEK),
   v.check((weekdays) => new Set(weekdays).size === weekdays.length),

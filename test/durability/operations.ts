@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getSessionTemplate } from '@/data/programme';
-import type { SessionRecord } from '@/rules/session/sessionRecord';
+import type { CompletionInput } from '@/rules/session/completionInput';
 import { allDataDeleted, completionUndone, cycleStarted } from '@/store/events';
 import { selectCompletions } from '@/store/selectors/stored';
 import { goalTimeSet } from '@/store/slices/goalTimes';
@@ -35,7 +35,7 @@ export interface Operation {
 type ModelWithPlan = Model & { plan: NonNullable<Model['plan']> };
 type OperationFactory = (model: ModelWithPlan, input: OperationInput) => Operation | null;
 
-function createRecord(value: number): SessionRecord {
+function createRecord(value: number): CompletionInput {
   return { note: `Note ${value}`, weightsKg: { sled_push: value, sled_pull: value / 2 } };
 }
 

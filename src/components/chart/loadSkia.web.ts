@@ -9,7 +9,7 @@ function isWebGlAvailable(): boolean {
 export async function loadSkia(): Promise<void> {
   if (!isWebGlAvailable()) throw new Error('Skia needs WebGL 2, which is not available.');
 
-  // `LoadSkiaWeb` caches a failure for good, so the download, which can be retried, comes first.
+  // `LoadSkiaWeb` caches a failure permanently, so the download, which can be retried, comes first.
   const { uri } = Asset.fromModule(canvasKitAsset);
   const response = await fetch(uri);
   if (!response.ok) throw new Error(`Fetching ${uri} failed with status ${response.status}.`);

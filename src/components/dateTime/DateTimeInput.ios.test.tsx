@@ -5,6 +5,8 @@ import { PhoneProviders } from '@test/support/PhoneProviders';
 import { DateTimeInput } from './DateTimeInput';
 import type { DateTimeInputProps } from './DateTimeInputProps';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 const onChange = jest.fn();
 
 async function pressButton(name: string) {

@@ -28,7 +28,7 @@ export function DivisionField({ value, units, onChange, hint }: Props): ReactNod
             weightsKg && (
               <View key={id} className="flex-row flex-wrap items-center gap-x-2.5">
                 <StationGlyph stationId={id} size={20} />
-                <Text className="shrink grow basis-[6rem]">
+                <Text className="max-w-full grow basis-[6rem]">
                   {name}{' '}
                   <Text variant="caption" tone="quiet">
                     {getMovement(id).loadNote}

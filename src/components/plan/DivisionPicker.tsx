@@ -25,7 +25,7 @@ export function DivisionPicker({ value, onChange }: Props): ReactNode {
   const category = value.endsWith('m') ? 'm' : 'w';
   return (
     <View className="flex-row flex-wrap gap-2">
-      <View className="shrink grow basis-[8.5rem]">
+      <View className="max-w-full grow basis-[8.5rem]">
         <SegmentedControl
           label="Level"
           options={LEVEL_OPTIONS}
@@ -33,7 +33,7 @@ export function DivisionPicker({ value, onChange }: Props): ReactNode {
           onChange={(nextLevel) => onChange(`${nextLevel}_${category}`)}
         />
       </View>
-      <View className="shrink grow basis-[8.5rem]">
+      <View className="max-w-full grow basis-[8.5rem]">
         <SegmentedControl
           label="Category"
           options={CATEGORY_OPTIONS}

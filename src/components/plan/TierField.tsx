@@ -39,7 +39,7 @@ export function TierField({ value, onChange, hint }: Props): ReactNode {
               aria-checked={isSelected}
               onPress={() => onChange(tier)}
               className={clsx(
-                'shrink grow basis-[7.5rem] gap-1 rounded-2xl border-2 bg-card p-3',
+                'max-w-full grow basis-[7.5rem] gap-1 rounded-2xl border-2 bg-card p-3',
                 isSelected ? 'border-ink' : 'border-border',
               )}
             >

@@ -50,7 +50,7 @@ export function TrainingTotals({ weeks, colour }: Props): ReactNode {
           accessible
           className="flex-row flex-wrap items-baseline gap-x-2 border-t border-field pt-2"
         >
-          <Text className="shrink grow">{movement.name}</Text>
+          <Text className="max-w-full grow">{movement.name}</Text>
           <Text variant="caption" tone="secondary">
             to {formatWeight(toKg, units)}
           </Text>

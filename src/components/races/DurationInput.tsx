@@ -4,6 +4,8 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/hooks/useColours';
 
+import { getInputAlignment } from '../keyboard/getInputAlignment';
+
 interface Props extends Omit<TextInputProps, 'style'> {
   /** The accessible name. */
   label: string;
@@ -32,7 +34,7 @@ export function DurationInput({ label, isInvalid, size, ...inputProps }: Props):
         size === 'large' ? 'min-h-14 text-input-hero' : 'min-h-11 w-[6rem] text-input',
         isInvalid ? 'border-danger' : 'border-field',
       )}
-      style={{ textAlign: 'center' }}
+      style={getInputAlignment('center')}
       {...inputProps}
     />
   );

@@ -20,7 +20,7 @@ interface Props {
 export const SplitLabel = memo(function SplitLabel({ id, detail, tag }: Props): ReactNode {
   const station = findSegment(id)?.station;
   return (
-    <View className="min-w-[7rem] shrink grow basis-[7rem] flex-row items-center gap-2">
+    <View className="max-w-full grow basis-[7rem] flex-row items-center gap-2">
       <View className="w-[22px] items-center">
         {station && <StationGlyph stationId={station.id} />}
         {id === 'transitions' && <Icon name="repeat" size={17} tone="secondary" />}

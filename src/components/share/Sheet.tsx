@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { DoubleTapGuard } from '../DoubleTapGuard';
+import { Overlay } from '../Overlay';
 import type { SheetProps } from './SheetProps';
 import { StaticSheet } from './StaticSheet';
 import { deferredModule } from '../deferred/deferredModule';
@@ -13,19 +14,12 @@ interface Props extends SheetProps {
   label: string;
 }
 
-/** `Modal` traps focus, and reports Android's back button and the Escape key. */
 export function Sheet({ label, ...sheetProps }: Props): ReactNode {
   const deferred = useLazyResource(deferredModule);
   const fallback = <StaticSheet {...sheetProps} />;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={sheetProps.onClose}
-    >
+    <Overlay label={label} onClose={sheetProps.onClose}>
       {/* Takes the first focus, which would otherwise scroll the sheet while it slides in. */}
       <View
         tabIndex={-1}
@@ -40,6 +34,6 @@ export function Sheet({ label, ...sheetProps }: Props): ReactNode {
         )}
         <DoubleTapGuard />
       </View>
-    </Modal>
+    </Overlay>
   );
 }

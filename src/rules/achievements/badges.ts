@@ -5,7 +5,7 @@ import { SESSIONS_PER_CYCLE, SESSIONS_PER_WEEK } from '@/types/plan';
 import type { Block } from '@/types/programme';
 
 import { buildLogEntries } from '../logEntries';
-import { type CycleProgress, getBlockProgress, listCompletionsInWeeks } from '../progress';
+import { type CycleProgress, getBlockProgress, countCompletions } from '../progress';
 import { WEEK_NUMBERS } from '../schedule';
 import { listPersonalBests } from '../weights/personalBests';
 
@@ -57,9 +57,7 @@ function createBlockBadge(block: Block): Badge {
 }
 
 function countSessionsInFullestWeek(cycle: CycleProgress): number {
-  return Math.max(
-    ...WEEK_NUMBERS.map((week) => listCompletionsInWeeks(cycle, [week, week]).length),
-  );
+  return Math.max(...WEEK_NUMBERS.map((week) => countCompletions(cycle, week)));
 }
 
 export const BADGES: readonly Badge[] = [

@@ -8,7 +8,7 @@ import {
   getBlockProgress,
   getCycleProgress,
   getSessionIndex,
-  listCompletionsInWeeks,
+  countCompletions,
 } from '../progress';
 
 /** What one completion did for the athlete's progress. */
@@ -31,7 +31,7 @@ export function getProgressAtCompletion(
 function getHeadline(progress: CycleProgress, blockProgress: BlockProgress, week: number): string {
   if (progress.size === SESSIONS_PER_CYCLE) return 'All twelve weeks finished';
   if (blockProgress.isComplete) return `${blockProgress.block.name} finished`;
-  const remainingCount = SESSIONS_PER_WEEK - listCompletionsInWeeks(progress, [week, week]).length;
+  const remainingCount = SESSIONS_PER_WEEK - countCompletions(progress, week);
   return remainingCount === 0 ? `Week ${week} finished` : `${remainingCount} to go in week ${week}`;
 }
 

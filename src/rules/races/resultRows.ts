@@ -33,17 +33,22 @@ function isTimeFirst(line: string, previousLine: string): boolean {
   return hasTrailingLabel && !hasLeadingLabel && !MISSING_TIME_PATTERN.test(line.trimEnd());
 }
 
+function swapTimesAndLabels(line: string): string {
+  const parts = splitAtTimes(line).slice(1);
+  const rows: string[] = [];
+  for (let index = 0; index < parts.length; index += 2) {
+    const [timeText, labelText] = parts.slice(index, index + 2);
+    rows.push(`${labelText} ${timeText}`);
+  }
+  return rows.join(' ');
+}
+
 /** Rewrites "4:28 run 1" as "run 1 4:28", so that no label takes the time on the next line. */
 function moveLabelsFirst(lines: readonly string[]): string[] {
   const rewrittenLines: string[] = [];
   for (const line of lines) {
-    if (isTimeFirst(line, rewrittenLines.at(-1) ?? '')) {
-      const parts = splitAtTimes(line).slice(1);
-      const swappedParts = parts.map((_part, index) => parts[index % 2 ? index - 1 : index + 1]);
-      rewrittenLines.push(swappedParts.join(' '));
-    } else {
-      rewrittenLines.push(line);
-    }
+    const previousLine = rewrittenLines.at(-1) ?? '';
+    rewrittenLines.push(isTimeFirst(line, previousLine) ? swapTimesAndLabels(line) : line);
   }
   return rewrittenLines;
 }

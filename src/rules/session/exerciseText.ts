@@ -1,4 +1,4 @@
-import { STATIONS } from '@/data/stations';
+import { findStation } from '@/data/stations';
 import type { WeightEntry } from '@/types/completion';
 import type { Plan, Units } from '@/types/plan';
 import type { Exercise, Movement, RunPace } from '@/types/programme';
@@ -43,7 +43,7 @@ export function describeRaceLoad(
 ): string | null {
   const raceWeightKg = getRaceWeightKg(id, division);
   if (raceWeightKg === null) return null;
-  const targetHeightM = STATIONS.find((station) => station.id === id)?.targetHeightsM?.[division];
+  const targetHeightM = findStation(id)?.targetHeightsM?.[division];
   const note = targetHeightM === undefined ? loadNote : `${targetHeightM} m target`;
   return `Race ${formatRaceWeight(raceWeightKg, units)}${note === null ? '' : `, ${note}`}`;
 }

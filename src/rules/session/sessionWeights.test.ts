@@ -2,7 +2,7 @@ import { getSessionTemplate, listSessionTemplates } from '@/data/programme';
 import { buildHistory, SAMPLE_PLAN } from '@dev/scenarios/buildHistory';
 
 import { buildLogEntries, getLatestWeights } from '../logEntries';
-import { parseSessionRecord } from './sessionRecord';
+import { parseCompletionInput } from './completionInput';
 import { getUnusedSuggestions, getWeightInputs, inferSubstitutions } from './sessionWeights';
 import { listWeightedSteps, listWorkGroups } from './workGroups';
 import { createWeightInput } from '../weights/weightInput';
@@ -37,9 +37,9 @@ describe('weight fields', () => {
   });
 
   it('store no suggested load that the athlete did not take', () => {
-    expect(parseSessionRecord(getWeightInputs(STEPS, {}, new Map()), '')).toEqual({
+    expect(parseCompletionInput(getWeightInputs(STEPS, {}, new Map()), '')).toEqual({
       ok: true,
-      record: { note: '', weightsKg: {} },
+      input: { note: '', weightsKg: {} },
     });
   });
 

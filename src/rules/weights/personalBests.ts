@@ -2,14 +2,9 @@ import { STATIONS } from '@/data/stations';
 import type { WeightEntry } from '@/types/completion';
 
 import type { LogEntry } from '../logEntries';
-import { getDisplayedGain } from './units';
+import { isHeavier } from './units';
 
 const STATION_IDS: ReadonlySet<string> = new Set(STATIONS.map(({ id }) => id));
-
-/** Retyping a weight in lb can add a few grams, so a gain counts only if lb would show it too. */
-function isHeavier(weightKg: number, previousKg: number): boolean {
-  return getDisplayedGain(previousKg, weightKg, 'lb') > 0;
-}
 
 /**
  * The station lifts that beat every earlier entry for the same lift, oldest first. A lift's first

@@ -1,4 +1,4 @@
-import { STATIONS } from '@/data/stations';
+import { findStation } from '@/data/stations';
 import type { Division, Plan, Units } from '@/types/plan';
 import type { Exercise } from '@/types/programme';
 
@@ -7,7 +7,7 @@ import { formatWeight, toDisplayWeight, toStoredKg } from './units';
 
 /** Null for every movement but a loaded station's own, so for its drills and substitutes too. */
 export function getRaceWeightKg(movementId: string, division: Division): number | null {
-  return STATIONS.find(({ id }) => id === movementId)?.weightsKg?.[division] ?? null;
+  return findStation(movementId)?.weightsKg?.[division] ?? null;
 }
 
 /** In lb, the official kg figure follows in brackets. */

@@ -25,3 +25,8 @@ export function formatWeight(weightKg: number, units: Units): string {
 export function getDisplayedGain(fromKg: number, toKg: number, units: Units): number {
   return roundToHundredths(toDisplayWeight(toKg, units) - toDisplayWeight(fromKg, units));
 }
+
+/** Retyping a weight in lb can add a few grams, so a gain counts only if lb would show it too. */
+export function isHeavier(weightKg: number, previousKg: number): boolean {
+  return getDisplayedGain(previousKg, weightKg, 'lb') > 0;
+}

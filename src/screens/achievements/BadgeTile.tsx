@@ -24,7 +24,7 @@ export function BadgeTile({ status }: Props): ReactNode {
       accessible
       role="listitem"
       aria-label={`${badge.name}. ${stateText}. ${badge.requirement}`}
-      className="shrink grow basis-[8.5rem] items-center gap-2.5"
+      className="max-w-full grow basis-[8.5rem] items-center gap-2.5"
     >
       <Medallion badge={badge} isUnlocked={isUnlocked} size={76} />
       <View className="grow gap-0.5 self-stretch">

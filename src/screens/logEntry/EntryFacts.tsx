@@ -14,7 +14,7 @@ interface Props {
 export function EntryFacts({ completion }: Props): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center gap-1.5">
-      <Text tone="secondary" className="shrink grow">
+      <Text tone="secondary" className="max-w-full grow">
         {formatDate(completion.date, 'full')} · {completion.durationMin} min
       </Text>
       <Tag text={TIER_NAMES[completion.tier]} />

@@ -17,7 +17,7 @@ import { useFieldFocus } from '@/hooks/useFieldFocus';
 import { createEntryForm, hasEntryChanges, listAddableExerciseIds } from '@/rules/log/entryForm';
 import { getCompletionTitle } from '@/rules/log/entryText';
 import type { LogEntry } from '@/rules/logEntries';
-import { NOTE_FIELD_ID, parseSessionRecord } from '@/rules/session/sessionRecord';
+import { NOTE_FIELD_ID, parseCompletionInput } from '@/rules/session/completionInput';
 import { editCompletion } from '@/store/thunks/completions';
 
 import { EntryFacts } from './EntryFacts';
@@ -45,9 +45,9 @@ export function LogEntryEditor({ entry, isDeleting, onDeletingChange }: Props): 
   }, [isFinished]);
 
   async function saveEntry(): Promise<void> {
-    const result = parseSessionRecord(form.weights, form.note);
+    const result = parseCompletionInput(form.weights, form.note);
     if (!result.ok) return focusField(result.invalidFieldId);
-    const isSaved = await dispatch(editCompletion(completion, result.record));
+    const isSaved = await dispatch(editCompletion(completion, result.input));
     if (isSaved) setIsFinished(true);
   }
 

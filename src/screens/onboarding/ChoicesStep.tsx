@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { BackHeader } from '@/components/BackHeader';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { DivisionField } from '@/components/plan/DivisionField';
 import { RemindersField } from '@/components/plan/RemindersField';
 import { StartDateField } from '@/components/plan/StartDateField';
@@ -31,11 +32,16 @@ export function ChoicesStep({ choices, onChange, onBack }: Props): ReactNode {
     <Screen
       header={<BackHeader title="Set up your plan" onBack={onBack} />}
       footer={
-        <Button
-          label="Start my plan"
-          disabled={getTrainingDaysError(choices.trainingDays) !== null}
-          onPress={() => dispatch(createPlan(choices))}
-        />
+        <>
+          {' '}
+          <Button
+            label="Start my plan"
+            disabled={getTrainingDaysError(choices.trainingDays) !== null}
+            onPress={() => dispatch(createPlan(choices))}
+          />
+          {/* "Continue" was in this position a moment ago. */}
+          <DoubleTapGuard />
+        </>
       }
     >
       <TierField value={choices.tier} onChange={(tier) => onChange({ tier })} />

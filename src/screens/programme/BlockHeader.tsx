@@ -31,7 +31,7 @@ export function BlockHeader({ block }: Props): ReactNode {
       className="flex-row flex-wrap items-center gap-3 rounded-2xl px-4 py-3"
       style={{ backgroundColor: tint }}
     >
-      <View className="shrink grow basis-[8rem]">
+      <View className="max-w-full grow basis-[8rem]">
         <Text variant="label" colour={accent}>
           Weeks {block.weeks.join('–')} · {STATUS_NAMES[status]}
         </Text>

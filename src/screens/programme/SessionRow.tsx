@@ -40,7 +40,7 @@ export const SessionRow = memo(function SessionRow({
       </Text>
       <Text
         variant={status === 'next' ? 'bodyStrong' : 'body'}
-        className="shrink grow basis-[6rem]"
+        className="max-w-full grow basis-[6rem]"
       >
         {title}
       </Text>

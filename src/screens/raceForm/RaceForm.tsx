@@ -69,7 +69,7 @@ export function RaceForm({
 
     hasSubmitted.current = true;
     const didSave = await dispatch(createSaveThunk(buildRaceFields(details, times.total, times)));
-    hasSubmitted.current = didSave;
+    if (!didSave) hasSubmitted.current = false;
     setIsSaved(didSave);
   }
 

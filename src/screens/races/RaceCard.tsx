@@ -28,7 +28,7 @@ export function RaceCard({ race, eyebrow }: Props): ReactNode {
       className={clsx(CARD_CLASSES, 'flex-row items-center gap-2 py-3')}
     >
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="min-w-[7rem] shrink grow basis-[7rem]">
+        <View className="max-w-full grow basis-[7rem]">
           {eyebrow !== undefined && (
             <Text variant="label" tone="quiet">
               {eyebrow}

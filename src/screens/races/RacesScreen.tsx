@@ -7,11 +7,12 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabHeader } from '@/components/TabHeader';
 import { Text } from '@/components/Text';
-import { useAppSelector } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { DIVISION_NAMES } from '@/rules/labels';
 import { FORMAT_OPTIONS } from '@/rules/races/raceText';
-import { selectRaceTargets } from '@/store/selectors/races';
+import { selectGoalOfferRace, selectRaceTargets } from '@/store/selectors/races';
 import { selectPlan } from '@/store/selectors/stored';
+import { goalOfferClosed } from '@/store/slices/goalOffer';
 import type { RaceFormat } from '@/types/race';
 
 import { GoalDialog } from './GoalDialog';
@@ -21,13 +22,13 @@ import { RaceCard } from './RaceCard';
 import { RaceList } from './RaceList';
 import { StopwatchButton } from './StopwatchButton';
 import { TargetTable } from './TargetTable';
-import { useAddedRace } from './useAddedRace';
 
 export function RacesScreen(): ReactNode {
+  const dispatch = useAppDispatch();
   const tier = useAppSelector((state) => selectPlan(state).tier);
   const [chosenFormat, setChosenFormat] = useState<RaceFormat | null>(null);
   const [isEditingGoal, setIsEditingGoal] = useState(false);
-  const [addedRace, acknowledgeRace] = useAddedRace();
+  const addedRace = useAppSelector(selectGoalOfferRace);
   const format = chosenFormat ?? tier;
   const targets = useAppSelector((state) => selectRaceTargets(state, format));
 
@@ -60,9 +61,9 @@ export function RacesScreen(): ReactNode {
           race={addedRace}
           onAccept={() => {
             setChosenFormat(addedRace.format);
-            acknowledgeRace();
+            dispatch(goalOfferClosed());
           }}
-          onDecline={acknowledgeRace}
+          onDecline={() => dispatch(goalOfferClosed())}
         />
       )}
       <GoalPanel targets={targets} onEdit={() => setIsEditingGoal(true)} />

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { UnlockToast } from '@/components/achievements/UnlockToast';
@@ -8,13 +8,18 @@ import { subscribeToReminderTaps } from '@/store/thunks/reminders';
 
 import { useStackOptions } from './useStackOptions';
 
+function openRemindedSession(sessionTemplateId: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  openSession(sessionTemplateId);
+}
+
 /** Holds every screen that needs a plan. */
 export function PlanLayout(): ReactNode {
   const dispatch = useAppDispatch();
   const stackOptions = useStackOptions();
 
   // Subscribing here makes a tap that launched the app wait until its route exists.
-  useEffect(() => dispatch(subscribeToReminderTaps(openSession)), [dispatch]);
+  useEffect(() => dispatch(subscribeToReminderTaps(openRemindedSession)), [dispatch]);
 
   return (
     <>

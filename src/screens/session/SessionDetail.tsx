@@ -8,7 +8,7 @@ import { useAppSelector } from '@/hooks/store';
 import { useBlockColours } from '@/hooks/useColours';
 import { useFieldFocus } from '@/hooks/useFieldFocus';
 import { getScheduledTemplate, type ScheduledSession } from '@/rules/schedule';
-import { NOTE_FIELD_ID } from '@/rules/session/sessionRecord';
+import { NOTE_FIELD_ID } from '@/rules/session/completionInput';
 import { getWeightInputs, inferSubstitutions } from '@/rules/session/sessionWeights';
 import { listWeightedSteps, listWorkGroups } from '@/rules/session/workGroups';
 import { selectLatestWeights } from '@/store/selectors/log';

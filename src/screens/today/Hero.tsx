@@ -20,7 +20,7 @@ export function Hero({ eyebrow, title, message, colour, children }: Props): Reac
       className="min-h-[132px] flex-row flex-wrap items-center gap-3 rounded-[20px] p-[18px]"
       style={{ backgroundColor: colour }}
     >
-      <View className="shrink grow basis-[8rem]">
+      <View className="max-w-full grow basis-[8rem]">
         <Text variant="label" tone="white">
           {eyebrow}
         </Text>

@@ -48,3 +48,7 @@ export function selectRacePaceSecPerKm(state: RootState, format: RaceFormat): nu
   if (selectOwnGoalSec(state, format) === null) return null;
   return getRunPaceSecPerKm(selectRaceTargets(state, format));
 }
+
+export function selectGoalOfferRace(state: RootState): RaceResult | undefined {
+  return selectRaces(state).find(({ id }) => id === state.goalOffer?.raceId);
+}

@@ -1,12 +1,21 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { healthStatusChanged } from './completions';
+import { draftEdited } from './sessionDrafts';
 import { actionCommitted } from './stored';
 
 export interface Notice {
   /** The athlete's next successful save clears a `saveFailure`. A `warning` stays until dismissed. */
   kind: 'saveFailure' | 'warning';
   message: string;
+  /** The type of the action that could not be saved. */
+  actionType?: string;
+}
+
+/** A timer or the health store can commit by itself, which must not hide another action's failure. */
+function isClearedBy(notice: Notice, action: UnknownAction): boolean {
+  const canBeAutomatic = healthStatusChanged.match(action) || draftEdited.match(action);
+  return notice.kind === 'saveFailure' && (!canBeAutomatic || action.type === notice.actionType);
 }
 
 export const noticeSlice = createSlice({
@@ -18,7 +27,7 @@ export const noticeSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(actionCommitted, (notice, { payload }) =>
-      notice?.kind === 'saveFailure' && !healthStatusChanged.match(payload.action) ? null : notice,
+      notice && isClearedBy(notice, payload.action) ? null : notice,
     );
   },
 });

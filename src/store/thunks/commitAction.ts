@@ -38,7 +38,8 @@ export function commitAction(action: UnknownAction): SaveThunk {
         dispatch(actionCommitted({ action, collections }));
         return true;
       } catch (error) {
-        dispatch(noticeShown({ kind: 'saveFailure', message: describeSaveError(error) }));
+        const message = describeSaveError(error);
+        dispatch(noticeShown({ kind: 'saveFailure', message, actionType: action.type }));
         return false;
       }
     });

@@ -1,5 +1,5 @@
 import { toLocalDate } from '@/rules/calendar';
-import type { SessionRecord } from '@/rules/session/sessionRecord';
+import type { CompletionInput } from '@/rules/session/completionInput';
 import type { Completion, WeightEntry } from '@/types/completion';
 import type { SessionTemplate } from '@/types/programme';
 
@@ -10,10 +10,10 @@ import { commitAction } from './commitAction';
 
 function createWeightEntries(
   completion: Completion,
-  record: SessionRecord,
+  input: CompletionInput,
   createId: () => string,
 ): WeightEntry[] {
-  return Object.entries(record.weightsKg).map(([exerciseId, weightKg]) => ({
+  return Object.entries(input.weightsKg).map(([exerciseId, weightKg]) => ({
     id: createId(),
     completionId: completion.id,
     exerciseId,
@@ -22,7 +22,7 @@ function createWeightEntries(
   }));
 }
 
-export function completeSession(template: SessionTemplate, record: SessionRecord): SaveThunk {
+export function completeSession(template: SessionTemplate, input: CompletionInput): SaveThunk {
   return (dispatch, getState, { clock, createId }) => {
     const plan = selectPlan(getState());
     const now = clock.getNow();
@@ -31,7 +31,7 @@ export function completeSession(template: SessionTemplate, record: SessionRecord
       cycleNumber: plan.cycleNumber,
       sessionTemplateId: template.id,
       completedAt: now.toISOString(),
-      note: record.note,
+      note: input.note,
       healthSampleId: null,
       healthWritePending: plan.healthSync,
       date: toLocalDate(now),
@@ -40,16 +40,16 @@ export function completeSession(template: SessionTemplate, record: SessionRecord
       dayIndex: template.dayIndex,
       durationMin: template.durationMin,
     };
-    const weights = createWeightEntries(completion, record, createId);
+    const weights = createWeightEntries(completion, input, createId);
     return dispatch(commitAction(sessionCompleted({ completion, weights })));
   };
 }
 
-export function editCompletion(completion: Completion, record: SessionRecord): SaveThunk {
+export function editCompletion(completion: Completion, input: CompletionInput): SaveThunk {
   return (dispatch, _getState, { createId }) => {
-    const weights = createWeightEntries(completion, record, createId);
+    const weights = createWeightEntries(completion, input, createId);
     return dispatch(
-      commitAction(completionEdited({ completionId: completion.id, note: record.note, weights })),
+      commitAction(completionEdited({ completionId: completion.id, note: input.note, weights })),
     );
   };
 }

@@ -4,6 +4,7 @@ import type { RaceFormat } from '@/types/race';
 import { stopwatchResultSaved, stopwatchTapped } from '../slices/stopwatch';
 import type { SaveThunk } from '../types';
 import { commitAction } from './commitAction';
+import { addRace } from './races';
 
 /** Starts a stopwatch for `format`, or ends the current lap of the one that is running. */
 export function tapStopwatch(format: RaceFormat): SaveThunk {
@@ -12,6 +13,5 @@ export function tapStopwatch(format: RaceFormat): SaveThunk {
 }
 
 export function saveStopwatchResult(fields: RaceFields): SaveThunk {
-  return (dispatch, _getState, { createId }) =>
-    dispatch(commitAction(stopwatchResultSaved({ ...fields, id: createId() })));
+  return addRace(fields, stopwatchResultSaved);
 }

@@ -64,7 +64,7 @@ export const LogEntryCard = memo(function LogEntryCard({ entry, units }: Props):
     >
       <DateRail date={completion.date} colours={colours} />
       {/* With large text this wraps below the rail, which then grows to the full width. */}
-      <View className="shrink grow-[100] basis-[11rem] justify-center gap-2.5 p-3.5">
+      <View className="max-w-full grow-[100] basis-[11rem] justify-center gap-2.5 p-3.5">
         <View className="gap-1">
           <Text variant="heading">{title}</Text>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

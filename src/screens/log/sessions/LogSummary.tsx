@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/store';
-import { listCompletionsInWeeks } from '@/rules/progress';
+import { countCompletions } from '@/rules/progress';
 import {
   selectCycleNumber,
   selectCyclePosition,
@@ -17,7 +17,7 @@ export function LogSummary(): ReactNode {
   const { week } = useAppSelector(selectCyclePosition);
   const progress = useAppSelector(selectCycleProgress);
   const personalBests = useAppSelector(selectPersonalBests);
-  const weekCount = listCompletionsInWeeks(progress, [week, week]).length;
+  const weekCount = countCompletions(progress, week);
   const statistics = [
     { label: `Week ${week}`, value: `${weekCount}/${SESSIONS_PER_WEEK}` },
     { label: `Cycle ${cycleNumber}`, value: `${progress.size}/${SESSIONS_PER_CYCLE}` },

@@ -32,7 +32,7 @@ export function LiftRow({ lift, units, isFirst, isSelected, onPress }: Props): R
     >
       <MovementGlyph movementId={lift.exerciseId} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <Text variant="bodyStrong" className="shrink grow basis-[4.5rem]">
+        <Text variant="bodyStrong" className="max-w-full grow basis-[4.5rem]">
           {name}
         </Text>
         <View className="max-w-full flex-row flex-wrap items-center gap-x-2">

@@ -47,7 +47,7 @@ export function CountdownBar({ countdown }: Props): ReactNode {
       <View
         role="timer"
         aria-label={`${phaseName} timer`}
-        className="shrink grow basis-[8rem] flex-row items-center gap-3"
+        className="max-w-full grow basis-[8rem] flex-row items-center gap-3"
       >
         <Text variant="figureLarge" colour={accent}>
           {formatDuration(remainingSec)}

@@ -5,7 +5,7 @@ import { CompletionSheet } from '@/components/completion/CompletionSheet';
 import { playSuccessHaptic } from '@/device/haptics';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useAppDispatch } from '@/hooks/store';
-import { parseSessionRecord } from '@/rules/session/sessionRecord';
+import { parseCompletionInput } from '@/rules/session/completionInput';
 import { completeSession } from '@/store/thunks/completions';
 import type { SessionDraft } from '@/types/sessionDraft';
 
@@ -25,7 +25,7 @@ export function SessionFooter({ draft, weightInputs }: Props): ReactNode {
   const [isSheetRequested, setIsSheetRequested] = useState(false);
 
   async function saveCompletion(): Promise<void> {
-    const result = parseSessionRecord(weightInputs, draft.note);
+    const result = parseCompletionInput(weightInputs, draft.note);
     if (!result.ok) {
       fieldFocus.focusField(result.invalidFieldId);
       return;
@@ -33,7 +33,7 @@ export function SessionFooter({ draft, weightInputs }: Props): ReactNode {
     Keyboard.dismiss();
     // Requested before the save, so that the sheet opens in the render that shows the completion.
     setIsSheetRequested(true);
-    const isSaved = await dispatch(completeSession(template, result.record));
+    const isSaved = await dispatch(completeSession(template, result.input));
     if (isSaved) playSuccessHaptic();
     else setIsSheetRequested(false);
   }

@@ -17,7 +17,7 @@ export function CircuitHeader({ group: { name, setKeys, restSec } }: Props): Rea
   const { accent } = useBlockColours(useSessionContext().block);
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
-      <View className="shrink grow basis-[7rem]">
+      <View className="max-w-full grow basis-[7rem]">
         <Text variant="label" colour={accent}>
           Circuit · in order
         </Text>

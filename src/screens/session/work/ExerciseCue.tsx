@@ -22,7 +22,7 @@ export function ExerciseCue({ exercise, movement, advice }: Props): ReactNode {
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
-      <Text variant="caption" tone="secondary" className="shrink grow basis-[8rem]">
+      <Text variant="caption" tone="secondary" className="max-w-full grow basis-[8rem]">
         {advice ? `${movement.cue} ${advice}.` : movement.cue}
       </Text>
       {isEditable && substitute && (

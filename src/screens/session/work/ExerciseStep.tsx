@@ -37,7 +37,7 @@ export const ExerciseStep = memo(function ExerciseStep({
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center gap-x-2.5">
         <MovementTile movement={movement} />
-        <View className="shrink grow basis-[6rem]">
+        <View className="max-w-full grow basis-[6rem]">
           <Text variant="lead" headingLevel={3}>
             {movement.name}
           </Text>

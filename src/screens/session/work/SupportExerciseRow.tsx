@@ -22,7 +22,7 @@ export function SupportExerciseRow({ exercise, movement }: Props): ReactNode {
     <View className="gap-1 border-t border-field py-3">
       <View className="flex-row flex-wrap items-center gap-x-2">
         {exercise.stationId && <StationGlyph stationId={exercise.stationId} size={18} />}
-        <Text variant="bodyStrong" className="shrink grow basis-[6rem]">
+        <Text variant="bodyStrong" className="max-w-full grow basis-[6rem]">
           {movement.name}
         </Text>
         {isEditable && exercise.durationSec !== null ? (

@@ -6,21 +6,21 @@ import { resolveWeightInput } from '../weights/weightInput';
 export const NOTE_FIELD_ID = 'note';
 
 /** What the athlete records about a session. `weightsKg` is keyed by exercise id. */
-export interface SessionRecord {
+export interface CompletionInput {
   note: string;
   weightsKg: Record<string, number>;
 }
 
-type SessionRecordResult =
-  | { ok: true; record: SessionRecord }
+type CompletionInputResult =
+  | { ok: true; input: CompletionInput }
   /** `invalidFieldId` is the first invalid field: an exercise id or `NOTE_FIELD_ID`. */
   | { ok: false; invalidFieldId: string };
 
-/** Blank weights are valid, and are left out of the record. */
-export function parseSessionRecord(
+/** Blank weights are valid, and are omitted from the result. */
+export function parseCompletionInput(
   weightInputs: Record<string, WeightInput>,
   note: string,
-): SessionRecordResult {
+): CompletionInputResult {
   const weightsKg: Record<string, number> = {};
   for (const [exerciseId, input] of Object.entries(weightInputs)) {
     const result = resolveWeightInput(input);
@@ -28,5 +28,5 @@ export function parseSessionRecord(
     if (result.value !== null) weightsKg[exerciseId] = result.value;
   }
   if (getNoteError(note) !== null) return { ok: false, invalidFieldId: NOTE_FIELD_ID };
-  return { ok: true, record: { note, weightsKg } };
+  return { ok: true, input: { note, weightsKg } };
 }

@@ -1,18 +1,18 @@
 import type { WeightInput } from '@/types/sessionDraft';
 
-import { NOTE_FIELD_ID, parseSessionRecord } from './sessionRecord';
+import { NOTE_FIELD_ID, parseCompletionInput } from './completionInput';
 
 function createTypedInput(text: string): WeightInput {
   return { kind: 'typed', text, units: 'kg' };
 }
 
-describe('parseSessionRecord', () => {
+describe('parseCompletionInput', () => {
   it('omits blank weights', () => {
     const inputs = { sled_push: createTypedInput('60'), sled_pull: createTypedInput('') };
 
-    expect(parseSessionRecord(inputs, '')).toEqual({
+    expect(parseCompletionInput(inputs, '')).toEqual({
       ok: true,
-      record: { note: '', weightsKg: { sled_push: 60 } },
+      input: { note: '', weightsKg: { sled_push: 60 } },
     });
   });
 
@@ -23,17 +23,17 @@ describe('parseSessionRecord', () => {
       deadlift: createTypedInput('x'),
     };
 
-    expect(parseSessionRecord(inputs, '')).toEqual({ ok: false, invalidFieldId: 'sled_pull' });
+    expect(parseCompletionInput(inputs, '')).toEqual({ ok: false, invalidFieldId: 'sled_pull' });
   });
 
   it('accepts a note of 1,000 characters, counting a joined emoji as one', () => {
     const note = '🏋️‍♀️'.repeat(1000);
 
-    expect(parseSessionRecord({}, note)).toEqual({ ok: true, record: { note, weightsKg: {} } });
+    expect(parseCompletionInput({}, note)).toEqual({ ok: true, input: { note, weightsKg: {} } });
   });
 
   it('rejects a note of 1,001 characters', () => {
-    expect(parseSessionRecord({}, 'a'.repeat(1001))).toEqual({
+    expect(parseCompletionInput({}, 'a'.repeat(1001))).toEqual({
       ok: false,
       invalidFieldId: NOTE_FIELD_ID,
     });
