@@ -1,10 +1,12 @@
 import { registerRootComponent } from 'expo';
+import { loadAsync as loadFonts } from 'expo-font';
 import { ctx as routes } from 'expo-router/_ctx';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { App } from '@/App';
 import { createDeviceServices } from '@/device/createDeviceServices';
+import { FONT_ASSETS } from '@/theme/fontAssets';
 
 const services = createDeviceServices();
 
@@ -13,4 +15,6 @@ function ProductionApp(): ReactNode {
 }
 
 void preventAutoHideAsync();
+// Lets the fonts load while the router starts. RootLayout awaits the result, and handles a failure.
+loadFonts(FONT_ASSETS).catch(() => {});
 registerRootComponent(ProductionApp);

@@ -34,7 +34,7 @@ module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}', './dev/*.tsx', './dev/panel/*.tsx'],
   presets: [require('nativewind/preset')],
   theme: {
-    fontFamily: FONT_FAMILIES,
+    fontFamily: mapEntries(FONT_FAMILIES, ([token, family]) => [token, [family, 'system-ui']]),
     fontSize: {
       hero: toTitleSize(40, 46),
       display: toTitleSize(32, 39),

@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto';
-
+import { createId } from '@/device/createId';
 import type { Services } from '@/device/services';
 import { createKeyValueStore } from '@/device/storage/createKeyValueStore';
 import { systemClock } from '@/device/systemClock';
@@ -19,7 +18,7 @@ export function createDevServices(): DevServices {
   systemClock.subscribeToResume(() => clock.resumeAt(clock.getNow()));
   return {
     storage: createKeyValueStore(),
-    createId: randomUUID,
+    createId,
     clock,
     health: new FakeHealthStore(),
     reminders: new FakeReminderScheduler(),

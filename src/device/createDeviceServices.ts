@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto';
-
+import { createId } from './createId';
 import { createHealthStore } from './health/createHealthStore';
 import { createReminderScheduler } from './reminders/createReminderScheduler';
 import type { Services } from './services';
@@ -12,6 +11,6 @@ export function createDeviceServices(): Services {
     reminders: createReminderScheduler(),
     health: createHealthStore(),
     clock: systemClock,
-    createId: randomUUID,
+    createId,
   };
 }

@@ -1,5 +1,0 @@
-/** Metro bundles a `.wasm` file as an asset. */
-declare module '*.wasm' {
-  const asset: number | string;
-  export default asset;
-}
