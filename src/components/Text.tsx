@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 const VARIANT_CLASSES = {
   hero: 'font-display text-hero',
@@ -54,6 +54,15 @@ interface Props extends Omit<TextProps, 'style'> {
   fixedSize?: number;
 }
 
+function getTextStyle(
+  colour: string | undefined,
+  fixedSize: number | undefined,
+): TextStyle | undefined {
+  const colourStyle = colour === undefined ? undefined : { color: colour };
+  if (fixedSize === undefined) return colourStyle;
+  return { ...colourStyle, fontSize: fixedSize, lineHeight: Math.round(fixedSize * 1.25) };
+}
+
 export function Text({
   variant = 'body',
   tone = 'ink',
@@ -66,13 +75,7 @@ export function Text({
   return (
     <NativeText
       className={clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
-      style={{
-        ...(colour !== undefined && { color: colour }),
-        ...(fixedSize !== undefined && {
-          fontSize: fixedSize,
-          lineHeight: Math.round(fixedSize * 1.25),
-        }),
-      }}
+      style={getTextStyle(colour, fixedSize)}
       allowFontScaling={fixedSize === undefined}
       maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? LARGE_TEXT_MAX_SCALE : undefined}
       role={headingLevel && 'heading'}

@@ -5,7 +5,6 @@ import { BlockRing } from '@/components/BlockRing';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/store';
 import { useBlockColours, usePalette } from '@/hooks/useColours';
-import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { type BlockStatus, getBlockProgress, getBlockStatus } from '@/rules/progress';
 import { selectCyclePosition, selectCycleProgress } from '@/store/selectors/progress';
 import type { Block } from '@/types/programme';
@@ -21,7 +20,7 @@ interface Props {
 }
 
 export function BlockHeader({ block }: Props): ReactNode {
-  const progress = getBlockProgress(useFocusedSelector(selectCycleProgress), block);
+  const progress = getBlockProgress(useAppSelector(selectCycleProgress), block);
   const status = getBlockStatus(progress, useAppSelector(selectCyclePosition));
   const { accent, tint } = useBlockColours(block);
   const palette = usePalette();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
@@ -12,7 +12,7 @@ import { SESSIONS_PER_CYCLE } from '@/types/plan';
 import { BlockDetails } from './BlockDetails';
 import { BlockHeader } from './BlockHeader';
 import { BlockNavigator } from './BlockNavigator';
-import { BLOCK_HEADER_INDICES, PROGRAMME_ROWS } from './programmeRows';
+import { BLOCK_HEADER_INDICES, countInitialRows, PROGRAMME_ROWS } from './programmeRows';
 import { useProgrammeScroll } from './useProgrammeScroll';
 import { WeekCard } from './WeekCard';
 
@@ -25,6 +25,8 @@ export function ProgrammeList({ currentWeek }: Props): ReactNode {
   const progress = useAppSelector(selectCycleProgress);
   const { scrollRef, hasStickyHeaders, recordRowHeight, scrollToBlock } =
     useProgrammeScroll(currentWeek);
+  // The first render stops below the visible weeks, and the rest follow without blocking it.
+  const rowCount = useDeferredValue(PROGRAMME_ROWS.length, countInitialRows(currentWeek));
 
   return (
     <Screen
@@ -43,7 +45,7 @@ export function ProgrammeList({ currentWeek }: Props): ReactNode {
         ref={scrollRef}
         stickyHeaderIndices={hasStickyHeaders ? BLOCK_HEADER_INDICES : undefined}
       >
-        {PROGRAMME_ROWS.map((row, index) => (
+        {PROGRAMME_ROWS.slice(0, rowCount).map((row, index) => (
           <View
             key={index}
             className="bg-page px-4 pb-3"

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { useAppSelector } from '@/hooks/store';
 import { selectCyclePosition } from '@/store/selectors/progress';
 
 import { ProgrammeList } from './ProgrammeList';
 
 export function ProgrammeScreen(): ReactNode {
-  const { week } = useFocusedSelector(selectCyclePosition);
+  const { week } = useAppSelector(selectCyclePosition);
   // The tab stays mounted, so the key makes the list open at the current week when that changes.
   return <ProgrammeList key={week} currentWeek={week} />;
 }

@@ -1,5 +1,6 @@
 import { BLOCKS, getBlockForWeek } from '@/data/blocks';
 import { WEEK_NUMBERS } from '@/rules/schedule';
+import { WEEKS_PER_CYCLE } from '@/types/plan';
 import type { Block } from '@/types/programme';
 
 type ProgrammeRow =
@@ -25,3 +26,8 @@ export function getWeekRowIndex(week: number): number {
 }
 
 export const BLOCK_HEADER_INDICES = BLOCKS.map(getBlockRowIndex);
+
+/** Enough rows to fill a screen that is scrolled to `week`. */
+export function countInitialRows(week: number): number {
+  return getWeekRowIndex(Math.min(week + 2, WEEKS_PER_CYCLE)) + 1;
+}

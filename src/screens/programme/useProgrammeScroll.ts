@@ -8,6 +8,7 @@ import type { Block } from '@/types/programme';
 
 import {
   BLOCK_HEADER_INDICES,
+  countInitialRows,
   getBlockRowIndex,
   getWeekRowIndex,
   PROGRAMME_ROWS,
@@ -23,7 +24,7 @@ interface ProgrammeScroll {
   scrollToBlock(block: Block): void;
 }
 
-/** Scrolls to `currentWeek` as soon as every row has been measured. */
+/** Scrolls to `currentWeek` as soon as the initial rows have been measured. */
 export function useProgrammeScroll(currentWeek: number): ProgrammeScroll {
   const scrollRef = useRef<ScrollView>(null);
   const rowHeights = useRef(PROGRAMME_ROWS.map(() => 0));
@@ -50,7 +51,8 @@ export function useProgrammeScroll(currentWeek: number): ProgrammeScroll {
     rowHeights.current[rowIndex] = height;
     if (BLOCK_HEADER_INDICES.includes(rowIndex) && height > maxStickyHeight)
       setHasStickyHeaders(false);
-    if (hasScrolledToWeek.current || rowHeights.current.includes(0)) return;
+    const initialRowHeights = rowHeights.current.slice(0, countInitialRows(currentWeek));
+    if (hasScrolledToWeek.current || initialRowHeights.includes(0)) return;
     hasScrolledToWeek.current = true;
     scrollRef.current?.scrollTo({ y: getCurrentWeekOffset(), animated: false });
   }

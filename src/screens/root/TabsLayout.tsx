@@ -1,11 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { FocusedStoreProvider } from './FocusedStoreProvider';
 import { TabBar, TABS } from './TabBar';
 
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <FocusedStoreProvider>{children}</FocusedStoreProvider>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}

@@ -1,29 +1,22 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { BackHeader } from '@/components/BackHeader';
-import { NoteField } from '@/components/NoteField';
 import { Screen } from '@/components/Screen';
 import { getBlockForWeek } from '@/data/blocks';
 import { useAppSelector } from '@/hooks/store';
 import { useBlockColours } from '@/hooks/useColours';
 import { useFieldFocus } from '@/hooks/useFieldFocus';
 import { getScheduledTemplate, type ScheduledSession } from '@/rules/schedule';
-import { NOTE_FIELD_ID } from '@/rules/session/completionInput';
 import { getWeightInputs, inferSubstitutions } from '@/rules/session/sessionWeights';
 import { listWeightedSteps, listWorkGroups } from '@/rules/session/workGroups';
 import { selectLatestWeights } from '@/store/selectors/log';
 import { selectSessionLogEntry } from '@/store/selectors/sessions';
 import { selectPlan } from '@/store/selectors/stored';
 
-import { BenchmarkCard } from './cards/BenchmarkCard';
-import { CompletedCard } from './cards/CompletedCard';
-import { SimulationCard } from './cards/SimulationCard';
 import { SessionFooter } from './footer/SessionFooter';
+import { SessionBody } from './SessionBody';
 import { SessionContext } from './SessionContext';
-import { SessionOverview } from './SessionOverview';
 import { useSessionDraft } from './useSessionDraft';
-import { MainWork } from './work/MainWork';
-import { SupportWorkCard } from './work/SupportWorkCard';
 
 interface Props {
   session: ScheduledSession;
@@ -38,6 +31,7 @@ export function SessionDetail({ session }: Props): ReactNode {
   const latestWeights = useAppSelector(selectLatestWeights);
   const [draft, editDraft] = useSessionDraft(template.id);
   const fieldFocus = useFieldFocus();
+  const [isCompleting, setIsCompleting] = useState(false);
 
   const isEditable = session.status !== 'done' && session.status !== 'locked';
   const context = useMemo(
@@ -48,9 +42,8 @@ export function SessionDetail({ session }: Props): ReactNode {
   const substitutions = logEntry
     ? inferSubstitutions(template, logEntry.weights)
     : draft.substitutions;
-  const groups = listWorkGroups(template, substitutions);
+  const groups = useMemo(() => listWorkGroups(template, substitutions), [template, substitutions]);
   const weightInputs = getWeightInputs(listWeightedSteps(groups), draft.weights, latestWeights);
-  const isBenchmark = template.assessment === 'benchmark';
 
   return (
     <SessionContext value={context}>
@@ -62,23 +55,22 @@ export function SessionDetail({ session }: Props): ReactNode {
             title={template.title}
           />
         }
-        footer={<SessionFooter draft={draft} weightInputs={weightInputs} />}
-      >
-        <SessionOverview />
-        {logEntry && <CompletedCard completion={logEntry.completion} />}
-        {isBenchmark && <BenchmarkCard />}
-        {template.assessment === 'simulation' && <SimulationCard />}
-        <SupportWorkCard part="warmUp" draft={draft} />
-        <MainWork groups={groups} draft={draft} weightInputs={weightInputs} />
-        {template.coolDown.length > 0 && <SupportWorkCard part="coolDown" draft={draft} />}
-        {isEditable && (
-          <NoteField
-            ref={fieldFocus.getFieldRef(NOTE_FIELD_ID)}
-            value={draft.note}
-            onChange={(note) => editDraft({ note })}
-            placeholder={isBenchmark ? 'Your time, and how it went' : undefined}
+        footer={
+          <SessionFooter
+            draft={draft}
+            weightInputs={weightInputs}
+            isCompleting={isCompleting}
+            onCompletingChange={setIsCompleting}
           />
-        )}
+        }
+      >
+        <SessionBody
+          context={context}
+          draft={draft}
+          groups={groups}
+          weightInputs={weightInputs}
+          isFrozen={isCompleting && logEntry !== undefined}
+        />
       </Screen>
     </SessionContext>
   );

@@ -5,7 +5,6 @@ import { BLOCKS, getBlockForWeek } from '@/data/blocks';
 import { getProgrammeWeek } from '@/data/programme';
 import { useAppSelector } from '@/hooks/store';
 import { useBlockColours, usePalette } from '@/hooks/useColours';
-import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { getBlockProgress } from '@/rules/progress';
 import { selectCyclePosition, selectCycleProgress } from '@/store/selectors/progress';
 import { selectPlan } from '@/store/selectors/stored';
@@ -15,7 +14,7 @@ import { Hero } from './Hero';
 export function BlockHero(): ReactNode {
   const { tier } = useAppSelector(selectPlan);
   const { week } = useAppSelector(selectCyclePosition);
-  const progress = useFocusedSelector(selectCycleProgress);
+  const progress = useAppSelector(selectCycleProgress);
   const block = getBlockForWeek(week);
   const { solid } = useBlockColours(block);
   const palette = usePalette();

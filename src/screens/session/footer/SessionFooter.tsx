@@ -1,9 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { CompletionSheet } from '@/components/completion/CompletionSheet';
 import { playSuccessHaptic } from '@/device/haptics';
-import { navigateBack } from '@/hooks/navigateBack';
 import { useAppDispatch } from '@/hooks/store';
 import { parseCompletionInput } from '@/rules/session/completionInput';
 import { completeSession } from '@/store/thunks/completions';
@@ -11,18 +9,26 @@ import type { SessionDraft } from '@/types/sessionDraft';
 
 import { useSessionContext } from '../SessionContext';
 import { ActiveControls } from './ActiveControls';
+import { CompletionConfirmation } from './CompletionConfirmation';
 import { PreviewNotice } from './PreviewNotice';
 import { UndoButton } from './UndoButton';
 
 interface Props {
   draft: SessionDraft;
   weightInputs: SessionDraft['weights'];
+  /** True from the tap on Complete until the share sheet closes or the save fails. */
+  isCompleting: boolean;
+  onCompletingChange: (isCompleting: boolean) => void;
 }
 
-export function SessionFooter({ draft, weightInputs }: Props): ReactNode {
+export function SessionFooter({
+  draft,
+  weightInputs,
+  isCompleting,
+  onCompletingChange,
+}: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { template, logEntry, isEditable, fieldFocus } = useSessionContext();
-  const [isSheetRequested, setIsSheetRequested] = useState(false);
 
   async function saveCompletion(): Promise<void> {
     const result = parseCompletionInput(weightInputs, draft.note);
@@ -31,31 +37,19 @@ export function SessionFooter({ draft, weightInputs }: Props): ReactNode {
       return;
     }
     Keyboard.dismiss();
-    // Requested before the save, so that the sheet opens in the render that shows the completion.
-    setIsSheetRequested(true);
+    onCompletingChange(true);
     const isSaved = await dispatch(completeSession(template, result.input));
     if (isSaved) playSuccessHaptic();
-    else setIsSheetRequested(false);
-  }
-
-  function leaveSession(): void {
-    setIsSheetRequested(false);
-    navigateBack();
+    else onCompletingChange(false);
   }
 
   if (isEditable) return <ActiveControls countdown={draft.countdown} onComplete={saveCompletion} />;
   if (!logEntry) return <PreviewNotice />;
+  if (!isCompleting) return <UndoButton completion={logEntry.completion} />;
   return (
-    <>
-      {/* Disabled under the sheet, where the second tap of a double tap on Complete would land. */}
-      <UndoButton completion={logEntry.completion} disabled={isSheetRequested} />
-      {isSheetRequested && (
-        <CompletionSheet
-          completion={logEntry.completion}
-          onDismiss={() => setIsSheetRequested(false)}
-          onDone={leaveSession}
-        />
-      )}
-    </>
+    <CompletionConfirmation
+      completion={logEntry.completion}
+      onDismiss={() => onCompletingChange(false)}
+    />
   );
 }

@@ -6,19 +6,13 @@ import type { Completion } from '@/types/completion';
 
 interface Props {
   completion: Completion;
-  disabled: boolean;
 }
 
-export function UndoButton({ completion, disabled }: Props): ReactNode {
+export function UndoButton({ completion }: Props): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button
-        label="Undo completion"
-        variant="secondary"
-        disabled={disabled}
-        onPress={() => setIsConfirming(true)}
-      />
+      <Button label="Undo completion" variant="secondary" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <UndoCompletionDialog
           completion={completion}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -14,12 +14,15 @@ import type { SessionDraft } from '@/types/sessionDraft';
 
 import { useSessionContext } from '../SessionContext';
 
-interface Props {
+interface Props extends Pick<SessionDraft, 'checkedSets' | 'countdown'> {
   group: WorkGroup;
-  draft: SessionDraft;
 }
 
-export function SetChecks({ group: { kind, name, setKeys, restSec }, draft }: Props): ReactNode {
+export const SetChecks = memo(function SetChecks({
+  group: { kind, name, setKeys, restSec },
+  checkedSets,
+  countdown,
+}: Props): ReactNode {
   const { block, editDraft } = useSessionContext();
   const { accent } = useBlockColours(block);
   const clock = useClock();
@@ -27,8 +30,8 @@ export function SetChecks({ group: { kind, name, setKeys, restSec }, draft }: Pr
   function toggleSet(setKey: string): void {
     playTapHaptic();
     editDraft(
-      draft.checkedSets[setKey]
-        ? uncheckSet(setKey, draft.countdown)
+      checkedSets[setKey]
+        ? uncheckSet(setKey, countdown)
         : checkSet({ setKey, label: name, restSec }, clock.getNow().getTime()),
     );
   }
@@ -36,7 +39,7 @@ export function SetChecks({ group: { kind, name, setKeys, restSec }, draft }: Pr
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {setKeys.map((setKey, index) => {
-        const isChecked = draft.checkedSets[setKey] ?? false;
+        const isChecked = checkedSets[setKey] ?? false;
         return (
           <Touchable
             key={setKey}
@@ -61,4 +64,4 @@ export function SetChecks({ group: { kind, name, setKeys, restSec }, draft }: Pr
       })}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -15,18 +15,21 @@ import type { SessionDraft } from '@/types/sessionDraft';
 import { useSessionContext } from '../SessionContext';
 import { SupportExerciseRow } from './SupportExerciseRow';
 
-interface Props {
+interface Props extends Pick<SessionDraft, 'checkedSets' | 'substitutions'> {
   part: SupportWorkPart;
-  draft: SessionDraft;
 }
 
 /** The warm-up or cool-down. It starts collapsed, which keeps the first weight field in view. */
-export function SupportWorkCard({ part, draft }: Props): ReactNode {
+export const SupportWorkCard = memo(function SupportWorkCard({
+  part,
+  checkedSets,
+  substitutions,
+}: Props): ReactNode {
   const { template, block, isEditable, editDraft } = useSessionContext();
   const { accent } = useBlockColours(block);
   const [isExpanded, setIsExpanded] = useState(false);
   const title = getSupportWorkTitle(template, part);
-  const isChecked = draft.checkedSets[part] ?? false;
+  const isChecked = checkedSets[part] ?? false;
 
   return (
     <Card variant="rows">
@@ -64,9 +67,9 @@ export function SupportWorkCard({ part, draft }: Props): ReactNode {
           <SupportExerciseRow
             key={index}
             exercise={exercise}
-            movement={getChosenMovement(exercise, draft.substitutions)}
+            movement={getChosenMovement(exercise, substitutions)}
           />
         ))}
     </Card>
   );
-}
+});

@@ -33,7 +33,9 @@ export function WorkGroupCard({ group, draft }: Props): ReactNode {
           />
         </View>
       ))}
-      {isEditable && <SetChecks group={group} draft={draft} />}
+      {isEditable && (
+        <SetChecks group={group} checkedSets={draft.checkedSets} countdown={draft.countdown} />
+      )}
     </Card>
   );
 }
