@@ -32,6 +32,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/internal-regex': '^@(test|dev)?/' },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'import/order': [

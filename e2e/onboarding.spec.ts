@@ -50,8 +50,9 @@ test('choosing a division shows its race weights', async ({ page }) => {
 
 test('every choice is saved in the plan', async ({ page }) => {
   await getButton(page, 'Continue').click();
-  for (const name of ['lb', 'Pro', 'Men'])
+  for (const name of ['lb', 'Pro', 'Men']) {
     await page.getByRole('radio', { name, exact: true }).click();
+  }
   for (const name of ['Saturday', 'Sunday']) await page.getByRole('checkbox', { name }).click();
 
   await getButton(page, 'Start my plan').click();

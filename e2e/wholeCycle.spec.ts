@@ -16,8 +16,9 @@ async function completeWeek(page: Page, week: number) {
   for (const dayIndex of [1, 2, 3, 4]) {
     await getButton(page, 'Start').click();
     await expect(getScreen(page)).toContainText(`Week ${week} · Session ${dayIndex}`);
-    for (const suggestion of await getButton(page, /^Use .* for Sled push$/).all())
+    for (const suggestion of await getButton(page, /^Use .* for Sled push$/).all()) {
       await suggestion.click();
+    }
     await getButton(page, 'Complete').click();
     await getButton(page, 'Done').click();
   }

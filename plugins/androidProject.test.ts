@@ -20,8 +20,9 @@ function readSource(relativePath: string): string {
 
 beforeAll(() => {
   projectRoot = mkdtempSync(path.join(tmpdir(), 'sledline-prebuild-'));
-  for (const input of CONFIG_INPUTS)
+  for (const input of CONFIG_INPUTS) {
     cpSync(input, path.join(projectRoot, input), { recursive: true });
+  }
   symlinkSync(path.resolve('node_modules'), path.join(projectRoot, 'node_modules'), 'junction');
   const template = path.resolve('node_modules/expo/template.tgz');
   runExpoCli(['prebuild', '-p', 'android', '--no-install', '--template', template], projectRoot);

@@ -116,6 +116,7 @@ export async function openScreenState(page: Page, state: ScreenState): Promise<v
   await state.interact?.(page);
   // The content of a sheet, and the chart, load after the screen.
   await page.waitForLoadState('networkidle');
-  for (const dialog of await page.getByRole('dialog').all())
+  for (const dialog of await page.getByRole('dialog').all()) {
     await dialog.getByRole('button').last().hover();
+  }
 }

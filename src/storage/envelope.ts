@@ -34,8 +34,9 @@ export function decodeEnvelope<Data>(
 ): DecodeResult<Data> {
   const envelope = v.safeParse(envelopeSchema, text);
   if (!envelope.success) return { ok: false, reason: 'corrupt' };
-  if (envelope.output.schemaVersion > CURRENT_FORMAT_VERSION)
+  if (envelope.output.schemaVersion > CURRENT_FORMAT_VERSION) {
     return { ok: false, reason: 'newerVersion' };
+  }
 
   const data = v.safeParse(dataSchema, envelope.output.data, { abortEarly: true });
   return data.success ? { ok: true, data: data.output } : { ok: false, reason: 'corrupt' };

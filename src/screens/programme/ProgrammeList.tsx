@@ -12,7 +12,7 @@ import { SESSIONS_PER_CYCLE } from '@/types/plan';
 import { BlockDetails } from './BlockDetails';
 import { BlockHeader } from './BlockHeader';
 import { BlockNavigator } from './BlockNavigator';
-import { BLOCK_HEADER_INDICES, countInitialRows, PROGRAMME_ROWS } from './programmeRows';
+import { BLOCK_HEADER_INDICES, countRowsToShowWeek, PROGRAMME_ROWS } from './programmeRows';
 import { useProgrammeScroll } from './useProgrammeScroll';
 import { WeekCard } from './WeekCard';
 
@@ -26,7 +26,7 @@ export function ProgrammeList({ currentWeek }: Props): ReactNode {
   const { scrollRef, hasStickyHeaders, recordRowHeight, scrollToBlock } =
     useProgrammeScroll(currentWeek);
   // The first render stops below the visible weeks, and the rest follow without blocking it.
-  const rowCount = useDeferredValue(PROGRAMME_ROWS.length, countInitialRows(currentWeek));
+  const rowCount = useDeferredValue(PROGRAMME_ROWS.length, countRowsToShowWeek(currentWeek));
 
   return (
     <Screen

@@ -28,6 +28,6 @@ export function getWeekRowIndex(week: number): number {
 export const BLOCK_HEADER_INDICES = BLOCKS.map(getBlockRowIndex);
 
 /** Enough rows to fill a screen that is scrolled to `week`. */
-export function countInitialRows(week: number): number {
+export function countRowsToShowWeek(week: number): number {
   return getWeekRowIndex(Math.min(week + 2, WEEKS_PER_CYCLE)) + 1;
 }

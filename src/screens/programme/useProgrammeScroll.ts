@@ -8,7 +8,7 @@ import type { Block } from '@/types/programme';
 
 import {
   BLOCK_HEADER_INDICES,
-  countInitialRows,
+  countRowsToShowWeek,
   getBlockRowIndex,
   getWeekRowIndex,
   PROGRAMME_ROWS,
@@ -24,11 +24,16 @@ interface ProgrammeScroll {
   scrollToBlock(block: Block): void;
 }
 
-/** Scrolls to `currentWeek` as soon as the initial rows have been measured. */
+interface ScrollTarget {
+  week: number;
+  isAnimated: boolean;
+}
+
+/** Starts at `currentWeek`. A scroll waits until the rows up to its target have been measured. */
 export function useProgrammeScroll(currentWeek: number): ProgrammeScroll {
   const scrollRef = useRef<ScrollView>(null);
   const rowHeights = useRef(PROGRAMME_ROWS.map(() => 0));
-  const hasScrolledToWeek = useRef(false);
+  const pendingTarget = useRef<ScrollTarget | null>({ week: currentWeek, isAnimated: false });
   const [hasStickyHeaders, setHasStickyHeaders] = useState(true);
   const maxStickyHeight = useWindowDimensions().height * MAX_STICKY_HEIGHT_FRACTION;
   const isMotionReduced = use(IsMotionReducedContext);
@@ -37,31 +42,35 @@ export function useProgrammeScroll(currentWeek: number): ProgrammeScroll {
     return sumValues(rowHeights.current.slice(0, rowIndex));
   }
 
-  function getCurrentWeekOffset(): number {
-    const block = getBlockForWeek(currentWeek);
+  /** The first week of a block is shown from the block's header. */
+  function getWeekOffset(week: number): number {
+    const block = getBlockForWeek(week);
     const headerIndex = getBlockRowIndex(block);
-    if (currentWeek === block.weeks[0]) return getRowOffset(headerIndex);
+    if (week === block.weeks[0]) return getRowOffset(headerIndex);
 
     const headerHeight = rowHeights.current[headerIndex] ?? 0;
     const coveredHeight = headerHeight > maxStickyHeight ? 0 : headerHeight;
-    return getRowOffset(getWeekRowIndex(currentWeek)) - coveredHeight;
+    return getRowOffset(getWeekRowIndex(week)) - coveredHeight;
+  }
+
+  function scrollToPendingTarget(): void {
+    if (pendingTarget.current === null) return;
+    const { week, isAnimated } = pendingTarget.current;
+    if (rowHeights.current.slice(0, countRowsToShowWeek(week)).includes(0)) return;
+    pendingTarget.current = null;
+    scrollRef.current?.scrollTo({ y: getWeekOffset(week), animated: isAnimated });
   }
 
   function recordRowHeight(rowIndex: number, height: number): void {
     rowHeights.current[rowIndex] = height;
-    if (BLOCK_HEADER_INDICES.includes(rowIndex) && height > maxStickyHeight)
-      setHasStickyHeaders(false);
-    const initialRowHeights = rowHeights.current.slice(0, countInitialRows(currentWeek));
-    if (hasScrolledToWeek.current || initialRowHeights.includes(0)) return;
-    hasScrolledToWeek.current = true;
-    scrollRef.current?.scrollTo({ y: getCurrentWeekOffset(), animated: false });
+    const isHeader = BLOCK_HEADER_INDICES.includes(rowIndex);
+    if (isHeader && height > maxStickyHeight) setHasStickyHeaders(false);
+    scrollToPendingTarget();
   }
 
   function scrollToBlock(block: Block): void {
-    scrollRef.current?.scrollTo({
-      y: getRowOffset(getBlockRowIndex(block)),
-      animated: !isMotionReduced,
-    });
+    pendingTarget.current = { week: block.weeks[0], isAnimated: !isMotionReduced };
+    scrollToPendingTarget();
   }
 
   return { scrollRef, hasStickyHeaders, recordRowHeight, scrollToBlock };
