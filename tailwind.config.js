@@ -33,8 +33,9 @@ function convertScaleToPixels(scale) {
 module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}', './dev/*.tsx', './dev/panel/*.tsx'],
   presets: [require('nativewind/preset')],
+  // The palettes switch by media query, but NativeWind throws in web development under 'media'.
+  darkMode: 'class',
   theme: {
-    fontFamily: mapEntries(FONT_FAMILIES, ([token, family]) => [token, [family, 'system-ui']]),
     fontSize: {
       hero: toTitleSize(40, 46),
       display: toTitleSize(32, 39),
@@ -53,6 +54,8 @@ module.exports = {
     spacing: convertScaleToPixels(defaultTheme.spacing),
     borderRadius: convertScaleToPixels(defaultTheme.borderRadius),
     extend: {
+      // In `extend`, or the preset's own `mono` family would win on a phone.
+      fontFamily: mapEntries(FONT_FAMILIES, ([token, family]) => [token, [family, 'system-ui']]),
       // `white` stays a literal so that opacity modifiers such as `bg-white/20` work.
       colors: {
         ...mapEntries(LIGHT_PALETTE, ([token]) => [token, `var(--${token})`]),

@@ -31,8 +31,8 @@ const TONE_CLASSES = {
   danger: 'text-danger',
 } as const;
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
-export type TextTone = keyof typeof TONE_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextTone = keyof typeof TONE_CLASSES;
 
 /** Text that is already large grows less with the system's text size, as the platforms' titles do. */
 const LARGE_VARIANTS: readonly TextVariant[] = [

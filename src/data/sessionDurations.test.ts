@@ -1,32 +1,17 @@
-import type { Exercise } from '@/types/programme';
 import { ALL_SESSIONS } from '@test/programme/allSessions';
 import { estimateSessionMin } from '@test/programme/estimateDuration';
 import { findInvalidIds } from '@test/programme/findInvalidIds';
+import { buildExercise } from '@test/support/buildExercise';
 
-import { getMovement } from './movements';
 import { getSessionTemplate, listSessionTemplates } from './programme';
 
 const ESTIMATE_TOLERANCE = 0.1;
-
-function buildExerciseFixture(id: string, dose: Partial<Exercise>): Exercise {
-  return {
-    ...getMovement(id),
-    sets: 1,
-    reps: null,
-    distanceM: null,
-    durationSec: null,
-    restSec: 0,
-    loadPercent: null,
-    effort: null,
-    ...dose,
-  };
-}
 
 describe('estimateSessionMin', () => {
   const baseSession = { ...getSessionTemplate('full', 1, 1), warmUp: [], coolDown: [] };
 
   it('adds straight sets and the rests between them', () => {
-    const exercise = buildExerciseFixture('sled_push', { sets: 3, distanceM: 25, restSec: 60 });
+    const exercise = buildExercise('sled_push', { sets: 3, distanceM: 25, restSec: 60 });
 
     const minutes = estimateSessionMin({ ...baseSession, mainWork: [{ kind: 'sets', exercise }] });
 
@@ -35,8 +20,8 @@ describe('estimateSessionMin', () => {
 
   it('adds 20 s for each change of exercise in a circuit', () => {
     const exercises = [
-      buildExerciseFixture('row', { distanceM: 100 }),
-      buildExerciseFixture('race_pace_run', { distanceM: 1000 }),
+      buildExercise('row', { distanceM: 100 }),
+      buildExercise('race_pace_run', { distanceM: 1000 }),
     ];
 
     const minutes = estimateSessionMin({
