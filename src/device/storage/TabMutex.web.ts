@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { createId } from '../createId';
 
 const MUTEX_LOCK_NAME = 'sledline/storage';
 const SYNC_TIMEOUT_MS = 2000;
@@ -71,7 +71,7 @@ export class TabMutex {
   }
 
   private async sendMarker(): Promise<void> {
-    const marker = `${MARKER_KEY}/${randomUUID()}`;
+    const marker = `${MARKER_KEY}/${createId()}`;
     this.receivedMarkers?.add(marker);
     this.releaseMarker?.();
     this.releaseMarker = await acquireLock(marker);

@@ -2,9 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { TabButton } from './TabButton';
 
 export const TABS = [
   { routeName: 'index', label: 'Today', icon: 'sun' },
@@ -21,25 +19,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" aria-label="Sections" className="flex-row">
-        {TABS.map(({ routeName, label, icon }, index) => {
-          const isSelected = index === state.index;
-          const tone = isSelected ? 'ink' : 'quiet';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              label={label}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
-              className="flex-1 items-center gap-1 pb-2 pt-2.5"
-            >
-              <Icon name={icon} size={22} tone={tone} />
-              <Text variant={isSelected ? 'captionStrong' : 'caption'} tone={tone} fixedSize={12}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab, index) => (
+          <TabButton
+            key={tab.routeName}
+            {...tab}
+            isSelected={index === state.index}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );

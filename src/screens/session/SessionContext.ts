@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import type { FieldFocus } from '@/hooks/useFieldFocus';
 import type { LogEntry } from '@/rules/logEntries';
 import type { DraftPatch } from '@/rules/session/draft';
+import type { WeightEntry } from '@/types/completion';
 import type { Plan } from '@/types/plan';
 import type { Block, SessionTemplate } from '@/types/programme';
 
@@ -11,6 +12,7 @@ export interface SessionContextValue {
   template: SessionTemplate;
   block: Block;
   plan: Plan;
+  latestWeights: ReadonlyMap<string, WeightEntry>;
   /** Set once the session is completed. */
   logEntry: LogEntry | undefined;
   /** False for a completed session and for a preview. */

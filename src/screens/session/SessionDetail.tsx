@@ -13,7 +13,7 @@ import { selectLatestWeights } from '@/store/selectors/log';
 import { selectSessionLogEntry } from '@/store/selectors/sessions';
 import { selectPlan } from '@/store/selectors/stored';
 
-import { SessionFooter } from './footer/SessionFooter';
+import { type CompletionPhase, SessionFooter } from './footer/SessionFooter';
 import { SessionBody } from './SessionBody';
 import { SessionContext } from './SessionContext';
 import { useSessionDraft } from './useSessionDraft';
@@ -31,12 +31,12 @@ export function SessionDetail({ session }: Props): ReactNode {
   const latestWeights = useAppSelector(selectLatestWeights);
   const [draft, editDraft] = useSessionDraft(template.id);
   const fieldFocus = useFieldFocus();
-  const [isCompleting, setIsCompleting] = useState(false);
+  const [completionPhase, setCompletionPhase] = useState<CompletionPhase>('idle');
 
   const isEditable = session.status !== 'done' && session.status !== 'locked';
   const context = useMemo(
-    () => ({ template, block, plan, logEntry, isEditable, editDraft, fieldFocus }),
-    [template, block, plan, logEntry, isEditable, editDraft, fieldFocus],
+    () => ({ template, block, plan, latestWeights, logEntry, isEditable, editDraft, fieldFocus }),
+    [template, block, plan, latestWeights, logEntry, isEditable, editDraft, fieldFocus],
   );
 
   const substitutions = logEntry
@@ -59,8 +59,8 @@ export function SessionDetail({ session }: Props): ReactNode {
           <SessionFooter
             draft={draft}
             weightInputs={weightInputs}
-            isCompleting={isCompleting}
-            onCompletingChange={setIsCompleting}
+            phase={completionPhase}
+            onPhaseChange={setCompletionPhase}
           />
         }
       >
@@ -69,7 +69,9 @@ export function SessionDetail({ session }: Props): ReactNode {
           draft={draft}
           groups={groups}
           weightInputs={weightInputs}
-          isFrozen={isCompleting && logEntry !== undefined}
+          isFrozen={
+            completionPhase === 'saving' || (completionPhase === 'confirming' && !isEditable)
+          }
         />
       </Screen>
     </SessionContext>

@@ -13,20 +13,16 @@ import { CompletionConfirmation } from './CompletionConfirmation';
 import { PreviewNotice } from './PreviewNotice';
 import { UndoButton } from './UndoButton';
 
+export type CompletionPhase = 'idle' | 'saving' | 'confirming';
+
 interface Props {
   draft: SessionDraft;
   weightInputs: SessionDraft['weights'];
-  /** True from the tap on Complete until the share sheet closes or the save fails. */
-  isCompleting: boolean;
-  onCompletingChange: (isCompleting: boolean) => void;
+  phase: CompletionPhase;
+  onPhaseChange: (phase: CompletionPhase) => void;
 }
 
-export function SessionFooter({
-  draft,
-  weightInputs,
-  isCompleting,
-  onCompletingChange,
-}: Props): ReactNode {
+export function SessionFooter({ draft, weightInputs, phase, onPhaseChange }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { template, logEntry, isEditable, fieldFocus } = useSessionContext();
 
@@ -37,19 +33,19 @@ export function SessionFooter({
       return;
     }
     Keyboard.dismiss();
-    onCompletingChange(true);
+    onPhaseChange('saving');
     const isSaved = await dispatch(completeSession(template, result.input));
     if (isSaved) playSuccessHaptic();
-    else onCompletingChange(false);
+    onPhaseChange(isSaved ? 'confirming' : 'idle');
   }
 
   if (isEditable) return <ActiveControls countdown={draft.countdown} onComplete={saveCompletion} />;
   if (!logEntry) return <PreviewNotice />;
-  if (!isCompleting) return <UndoButton completion={logEntry.completion} />;
+  if (phase === 'idle') return <UndoButton completion={logEntry.completion} />;
   return (
     <CompletionConfirmation
       completion={logEntry.completion}
-      onDismiss={() => onCompletingChange(false)}
+      onDismiss={() => onPhaseChange('idle')}
     />
   );
 }

@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Text } from '@/components/Text';
 import { WeightField } from '@/components/WeightField';
-import { useAppSelector } from '@/hooks/store';
 import { describeLastWeight } from '@/rules/session/exerciseText';
 import { getFieldInput, getStepSuggestionKg } from '@/rules/session/sessionWeights';
 import type { WorkStep } from '@/rules/session/workGroups';
 import { formatWeight } from '@/rules/weights/units';
 import { createWeightInput, getInputWeightKg } from '@/rules/weights/weightInput';
-import { selectLatestWeights } from '@/store/selectors/log';
 import type { WeightInput } from '@/types/sessionDraft';
 
 import { useSessionContext } from '../SessionContext';
@@ -21,8 +19,8 @@ interface Props {
 
 export function WeightEditor({ step, enteredWeight }: Props): ReactNode {
   const { movement } = step;
-  const { plan, editDraft, fieldFocus } = useSessionContext();
-  const lastWeight = useAppSelector((state) => selectLatestWeights(state).get(movement.id));
+  const { plan, latestWeights, editDraft, fieldFocus } = useSessionContext();
+  const lastWeight = latestWeights.get(movement.id);
   const input = getFieldInput(enteredWeight, lastWeight);
   const suggestionKg = getStepSuggestionKg(step, plan);
   const suggestion = suggestionKg === null ? null : formatWeight(suggestionKg, plan.units);
