@@ -12,7 +12,7 @@ export interface DevServices extends Services {
   reminders: FakeReminderScheduler;
 }
 
-/** Real storage, with stand-ins for the services that a browser lacks. */
+/** Real storage, with fakes for the services that a browser lacks. */
 export function createDevServices(): DevServices {
   const clock = new FakeClock();
   systemClock.subscribeToResume(() => clock.resumeAt(clock.getNow()));

@@ -16,7 +16,9 @@ async function openAchievements(page: Page) {
   await getButton(page, 'Achievements').click();
 }
 
-test('one tap ticks the session, logs it and unlocks First session', async ({ page }) => {
+test('acceptance 2: one tap ticks the session, logs it and unlocks First session', async ({
+  page,
+}) => {
   await openApp(page, { collections: buildHistory() });
   await getButton(page, 'Start').click();
 
@@ -32,7 +34,7 @@ test('one tap ticks the session, logs it and unlocks First session', async ({ pa
   await expect(getBadge(page, 'First session')).toContainText('Unlocked 11 Jan 2027');
 });
 
-test('an undo empties the log and keeps the badge', async ({ page }) => {
+test('acceptance 6: an undo empties the log and keeps the badge', async ({ page }) => {
   await openApp(page, { collections: buildHistory(), path: '/session/full-w01-d1' });
   await getButton(page, 'Complete').click();
   await expect(getButton(page, 'Done')).toBeInViewport();
@@ -48,9 +50,7 @@ test('an undo empties the log and keeps the badge', async ({ page }) => {
   await expect(getBadge(page, 'First session')).toContainText('Unlocked');
 });
 
-test('the twelve sessions of weeks 1 to 3 fill Foundation and unlock its badge', async ({
-  page,
-}) => {
+test('acceptance 12: weeks 1 to 3 fill Foundation and unlock its badge', async ({ page }) => {
   test.slow();
   await openApp(page, { collections: buildHistory(), now: '2027-01-30T09:00:00Z' });
 
@@ -119,4 +119,13 @@ test.describe('a personal best', () => {
     await openAchievements(page);
     await expect(getBadge(page, 'New personal best')).toContainText('Unlocked');
   });
+});
+
+test('the first race announces its badge', async ({ page }) => {
+  await openApp(page, { collections: buildHistory(), path: '/race/new' });
+  await getField(page, 'Total time').fill('1:40:00');
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('First race logged')).toBeVisible();
 });

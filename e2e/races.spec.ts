@@ -8,7 +8,7 @@ import { getButton, getField, getScreen, openTab, readCollection } from './suppo
 import { expect, test } from './support/fixtures';
 import { getSplitRow, openRaces } from './support/races';
 
-test('acceptance check 7: each target is the logged split × 0.9', async ({ page }) => {
+test('acceptance 7: each target is the logged split × 0.9', async ({ page }) => {
   const times = getRaceTimes(SAMPLE_RACE);
   await openRaces(page);
   await getButton(page, 'Add race').click();

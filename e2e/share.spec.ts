@@ -63,7 +63,7 @@ test('Complete opens the card, above the progress of its block', async ({ page }
   );
 });
 
-test('offline, a session with a note is saved and gives the same picture as online', async ({
+test('acceptance 9: offline, a session and its note are saved and the card is shared', async ({
   page,
   context,
 }) => {

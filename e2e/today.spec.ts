@@ -130,3 +130,16 @@ test('the week changes overnight without a restart', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Week 2' })).toBeVisible();
 });
+
+test('the ring holds its value until Today is shown again', async ({ page }) => {
+  await openApp(page, { collections: buildHistory() });
+  const hero = page.getByRole('region', { name: 'Where you are', includeHidden: true });
+  await getButton(page, 'Start').click();
+  await getButton(page, 'Complete').click();
+  await getButton(page, 'Done').waitFor();
+  await expect(hero).toContainText('0 of 12');
+
+  await getButton(page, 'Done').click();
+
+  await expect(hero).toContainText('1 of 12');
+});

@@ -8,7 +8,7 @@ const EXPORT_DIRECTORIES = { production: 'dist', dev: 'dev/dist' };
 const SOFTWARE_RENDERER_WARNING = 'GL Driver Message';
 
 interface Fixtures {
-  /** Set with `test.use({ entry: 'dev' })` to run against the stand-ins. */
+  /** Set with `test.use({ entry: 'dev' })` to run against the fakes. */
   entry: keyof typeof EXPORT_DIRECTORIES;
   /** Console errors and warnings, uncaught errors and requests to other origins. Must end empty. */
   pageProblems: string[];

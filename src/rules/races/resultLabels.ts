@@ -11,7 +11,7 @@ const FILLER_PATTERN = /\b(?:\d+ ?(?:m|km?|kg|lbs?|reps)|x ?\d+|time|split)\b/g;
 
 const RUN_PATTERN = /\b(?:(?:running|run|lap|r) ?0?([1-8])|([1-8])(?:st|nd|rd|th) run)$/;
 
-/** Anchored at the end, because a title or the last row's place can precede a label. First wins. */
+/** Anchored at the end, because a title or the last row's rank can precede a label. First wins. */
 const LABEL_PATTERNS: readonly [RowKind, RegExp][] = [
   ['replay', /\b(?:in|out)$/],
   ['summary', /\b(?:(?:run|running|station|workout|sub)s? ?total|best run lap)$/],

@@ -1,6 +1,6 @@
 import { classifyLabel } from './resultLabels';
 
-/** Bare digits are never a time here, because a results table also holds places. */
+/** Bare digits are never a time here, because a results table also holds ranks. */
 const TIME_FORMS = [
   /\d+(?::\d+)+(?:\.\d+)?/,
   /\d{1,3}(?:[.'’′]\d\d){1,2}(?!\.?\d| ?(?:kg|lbs?|km|m)\b)/,
