@@ -13,6 +13,8 @@ const DATE_FORMATS = {
   short: 'D MMM',
   /** 11 February */
   dayAndMonth: 'D MMMM',
+  /** February 2027 */
+  monthAndYear: 'MMMM YYYY',
   weekday: 'dddd',
   shortWeekday: 'ddd',
   day: 'D',

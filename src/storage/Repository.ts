@@ -1,4 +1,5 @@
 import { type KeyValueStore, StorageFullError } from '@/device/storage/KeyValueStore';
+import { sumValues } from '@/rules/numbers';
 import type { Collections } from '@/types/collections';
 
 import { type ReadFailure, UnreadableDataError } from './errors';
@@ -119,7 +120,7 @@ export class Repository {
       await this.commitItem(previous, encodeItem('journal', journal));
     } catch (error) {
       // Full storage has no room for a journal, but a deletion must still be able to free space.
-      const growth = items.reduce((total, item) => total + this.items.getGrowth(item), 0);
+      const growth = sumValues(items.map((item) => this.items.getGrowth(item)));
       if (!(error instanceof StorageFullError) || growth > 0) throw error;
       await this.writeWithoutJournal(items);
     }

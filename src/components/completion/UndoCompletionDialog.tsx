@@ -1,6 +1,6 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 
-import { useAppDispatch } from '@/hooks/store';
+import { useSaveOnce } from '@/hooks/useSaveOnce';
 import { completionUndone } from '@/store/events';
 import { commitAction } from '@/store/thunks/commitAction';
 import type { Completion } from '@/types/completion';
@@ -17,24 +17,15 @@ interface Props {
 }
 
 export function UndoCompletionDialog({ completion, onUndone, ...dialogProps }: Props): ReactNode {
-  const dispatch = useAppDispatch();
-  const isUndoing = useRef(false);
+  const saveOnce = useSaveOnce(onUndone);
   const deletedItems =
     completion.healthSampleId === null ? 'note and weights' : 'note, weights and health workout';
-
-  async function undoCompletion(): Promise<void> {
-    if (isUndoing.current) return;
-    isUndoing.current = true;
-    const isSaved = await dispatch(commitAction(completionUndone({ completionId: completion.id })));
-    if (isSaved) onUndone();
-    else isUndoing.current = false;
-  }
 
   return (
     <ConfirmDialog
       message={`The session leaves your log and counts as not done. Its ${deletedItems} are deleted. Badges you have earned stay.`}
       isDestructive
-      onConfirm={undoCompletion}
+      onConfirm={() => saveOnce(commitAction(completionUndone({ completionId: completion.id })))}
       {...dialogProps}
     />
   );

@@ -5,7 +5,7 @@ import { findMovement } from '@/data/movements';
 import { findSessionTemplate } from '@/data/programme';
 import type { Completion } from '@/types/completion';
 
-import { parseLocalDate } from '../calendar';
+import { formatDate } from '../dateFormats';
 import { formatQuantity } from '../labels';
 import { sumValues } from '../numbers';
 
@@ -36,7 +36,7 @@ export function getNoteExcerpt(note: string): string {
 }
 
 function formatMonth({ date }: Completion): string {
-  return parseLocalDate(date).format('MMMM YYYY');
+  return formatDate(date, 'monthAndYear');
 }
 
 /** "February 2027", or null where the `preceding` entry of the list is in the same month. */

@@ -29,18 +29,17 @@ export interface RaceTargets {
   excessSec: number;
 }
 
-function getTarget(
-  segment: Segment,
-  goal: Finish,
-  sourceRace: RaceResult | null,
-): Omit<SplitTarget, 'clockSec'> {
-  const splitSec = sourceRace && getRaceTimes(sourceRace)[segment.id];
-  if (sourceRace && splitSec) {
-    const targetSec = Math.round((splitSec * goal.totalSec) / sourceRace.totalSec);
-    return { segment, targetSec, isFallback: false };
-  }
-  const targetSec = getTypicalSplitSec(segment.id, goal);
-  return { segment, targetSec, isFallback: sourceRace !== null };
+function listTargets(goal: Finish, sourceRace: RaceResult | null): Omit<SplitTarget, 'clockSec'>[] {
+  const raceTimes = sourceRace && getRaceTimes(sourceRace);
+  return SEGMENTS.map((segment) => {
+    const splitSec = raceTimes?.[segment.id];
+    if (sourceRace && splitSec) {
+      const targetSec = Math.round((splitSec * goal.totalSec) / sourceRace.totalSec);
+      return { segment, targetSec, isFallback: false };
+    }
+    const targetSec = getTypicalSplitSec(segment.id, goal);
+    return { segment, targetSec, isFallback: sourceRace !== null };
+  });
 }
 
 function sumTargets(targets: readonly Pick<SplitTarget, 'targetSec'>[]): number {
@@ -48,7 +47,7 @@ function sumTargets(targets: readonly Pick<SplitTarget, 'targetSec'>[]): number 
 }
 
 export function buildTargets(goal: Finish, sourceRace: RaceResult | null): RaceTargets {
-  const targets = SEGMENTS.map((segment) => getTarget(segment, goal, sourceRace));
+  const targets = listTargets(goal, sourceRace);
   const remainderSec = goal.totalSec - sumTargets(targets);
   const excessSec = remainderSec < -MAX_ROUNDING_SEC ? -remainderSec : 0;
   const gapSec = (remainderSec + excessSec) / GAP_COUNT;

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { BackHeader } from '@/components/BackHeader';
@@ -6,8 +6,9 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { Screen } from '@/components/Screen';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { navigateBack } from '@/hooks/navigateBack';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAppSelector } from '@/hooks/store';
 import { useFieldFocus } from '@/hooks/useFieldFocus';
+import { useSaveOnce } from '@/hooks/useSaveOnce';
 import {
   buildRaceFields,
   getEventNameError,
@@ -43,13 +44,12 @@ export function RaceForm({
   initialTimes,
   createSaveThunk,
 }: Props): ReactNode {
-  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const fieldFocus = useFieldFocus();
   const [details, setDetails] = useState(initialDetails);
   const timeFields = useTimeFields(initialTimes, details, fieldFocus);
   const [isSaved, setIsSaved] = useState(false);
-  const hasSubmitted = useRef(false);
+  const saveOnce = useSaveOnce(() => setIsSaved(true));
 
   const { times } = timeFields;
   const splitSum = sumSplits(times);
@@ -65,12 +65,8 @@ export function RaceForm({
     const invalidTimeId = timeFields.revealErrors();
     const invalidFieldId = nameError === null ? invalidTimeId : EVENT_NAME_FIELD_ID;
     if (invalidFieldId !== undefined) return fieldFocus.focusField(invalidFieldId);
-    if (dateError !== null || times.total === undefined || hasSubmitted.current) return;
-
-    hasSubmitted.current = true;
-    const didSave = await dispatch(createSaveThunk(buildRaceFields(details, times.total, times)));
-    if (!didSave) hasSubmitted.current = false;
-    setIsSaved(didSave);
+    if (dateError !== null || times.total === undefined) return;
+    await saveOnce(createSaveThunk(buildRaceFields(details, times.total, times)));
   }
 
   const footer = (

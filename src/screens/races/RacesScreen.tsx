@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import { GoalPanel } from '@/components/races/GoalPanel';
+import { StopwatchButton } from '@/components/races/StopwatchButton';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabHeader } from '@/components/TabHeader';
@@ -20,7 +21,6 @@ import { GoalOffer } from './GoalOffer';
 import { PaceCardButton } from './PaceCardButton';
 import { RaceCard } from './RaceCard';
 import { RaceList } from './RaceList';
-import { StopwatchButton } from './StopwatchButton';
 import { TargetTable } from './TargetTable';
 
 export function RacesScreen(): ReactNode {
@@ -74,7 +74,7 @@ export function RacesScreen(): ReactNode {
       )}
       <TargetTable targets={targets} />
       <RaceList />
-      <StopwatchButton format={format} />
+      <StopwatchButton format={format} startLabel="Time a simulation" variant="secondary" />
       {isEditingGoal && <GoalDialog goal={targets.goal} onClose={() => setIsEditingGoal(false)} />}
     </Screen>
   );

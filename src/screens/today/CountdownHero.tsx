@@ -12,8 +12,7 @@ import { formatQuantity } from '@/rules/labels';
 import { describeStartDate } from '@/rules/planChoices';
 import { selectToday } from '@/store/selectors/progress';
 import { selectPlan } from '@/store/selectors/stored';
-import { settingsChanged } from '@/store/slices/plan';
-import { commitAction } from '@/store/thunks/commitAction';
+import { saveSettings } from '@/store/thunks/settings';
 
 import { Hero } from './Hero';
 
@@ -48,7 +47,7 @@ export function CountdownHero(): ReactNode {
           title="Begin today?"
           message={`Week 1 opens now. ${describeStartDate(today, today)}`}
           confirmLabel="Begin today"
-          onConfirm={() => dispatch(commitAction(settingsChanged({ startDate: today })))}
+          onConfirm={() => dispatch(saveSettings({ startDate: today }))}
           onCancel={() => setIsConfirming(false)}
         />
       )}

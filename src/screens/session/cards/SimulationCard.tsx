@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { BlockCallout } from '@/components/progress/BlockCallout';
+import { StopwatchButton } from '@/components/races/StopwatchButton';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/store';
 import { selectStopwatch } from '@/store/selectors/stopwatch';
@@ -18,12 +17,7 @@ export function SimulationCard(): ReactNode {
   return (
     <BlockCallout block={block} title="Time every split">
       <Text>One big button takes you round the course against your targets.</Text>
-      <Button
-        label={isStopwatchStarted ? 'Return to stopwatch' : 'Open stopwatch'}
-        icon="watch"
-        className="mt-1.5"
-        onPress={() => router.navigate(`/stopwatch?format=${template.tier}`)}
-      />
+      <StopwatchButton format={template.tier} startLabel="Open stopwatch" className="mt-1.5" />
     </BlockCallout>
   );
 }
